@@ -1,0 +1,5 @@
+import type { PickerServices } from '@/lib/services/pickers';
+
+export function createPreviewPickerServices(): PickerServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SharingServices } from '@/lib/services/sharing';
+
+export function createDeviceSharingServices(): SharingServices {
+  return {};
+}

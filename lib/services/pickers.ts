@@ -1,0 +1,1 @@
+export type PickerServices = Record<never, never>;

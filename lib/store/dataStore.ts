@@ -1,0 +1,119 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { prepareDatabase } from '@/lib/database/prepareDatabase';
+import { runTransaction, type Transaction } from '@/lib/database/transaction';
+import type { Joke } from '@/lib/jokes/schema';
+import type { Recording } from '@/lib/recording/types';
+import type { Services } from '@/lib/services';
+import type { Database } from '@/lib/services/database';
+import type { SetList } from '@/lib/setLists/schema';
+import type { Show } from '@/lib/shows/schema';
+import type { Venue } from '@/lib/venues/schema';
+
+import { createChangeLog, drainChangeLog } from './changeLog';
+import {
+  compareByCreatedAt,
+  compareBySortIndex,
+  EMPTY_COLLECTION,
+  updateCollection,
+  type Collection,
+} from './collection';
+import {
+  readJokes,
+  readRecordings,
+  readSetLists,
+  readShows,
+  readVenues,
+  type RowReader,
+} from './readRows';
+
+export interface Data {
+  jokes: Collection<Joke>;
+  setLists: Collection<SetList>;
+  venues: Collection<Venue>;
+  shows: Collection<Show>;
+  recordings: Collection<Recording>;
+}
+
+/** An in-memory copy of the database, which is only ever updated from a committed transaction. */
+export interface DataStore extends Omit<StoreApi<Data>, 'setState'> {
+  /** For rows that are not held in memory: show entries and checkpoints. */
+  reader: Pick<Database, 'getAll'>;
+  /** Runs `operation` in one transaction. If it throws, the database and the state are unchanged. */
+  write<Result>(operation: (transaction: Transaction) => Result): Result;
+}
+
+function readAllData(database: Database): Data {
+  function load<Row extends { id: string }>(
+    readRows: RowReader<Row>,
+    compareRows: (first: Row, second: Row) => number,
+  ): Collection<Row> {
+    return updateCollection<Row>(EMPTY_COLLECTION, [], readRows(database), compareRows);
+  }
+
+  return {
+    jokes: load(readJokes, compareBySortIndex),
+    setLists: load(readSetLists, compareBySortIndex),
+    venues: load(readVenues, compareByCreatedAt),
+    shows: load(readShows, compareBySortIndex),
+    recordings: load(readRecordings, compareByCreatedAt),
+  };
+}
+
+function readChangedData(database: Database, data: Data): Data {
+  function refresh<Row extends { id: string }>(
+    collection: Collection<Row>,
+    ids: string[] | undefined,
+    readRows: RowReader<Row>,
+    compareRows: (first: Row, second: Row) => number,
+  ): Collection<Row> {
+    return ids
+      ? updateCollection(collection, ids, readRows(database, ids), compareRows)
+      : collection;
+  }
+
+  const changedIds = drainChangeLog(database);
+  return {
+    jokes: refresh(data.jokes, changedIds.joke, readJokes, compareBySortIndex),
+    setLists: refresh(data.setLists, changedIds.setList, readSetLists, compareBySortIndex),
+    venues: refresh(data.venues, changedIds.venue, readVenues, compareByCreatedAt),
+    shows: refresh(data.shows, changedIds.show, readShows, compareBySortIndex),
+    recordings: refresh(data.recordings, changedIds.recording, readRecordings, compareByCreatedAt),
+  };
+}
+
+/** Opens, migrates and loads the database. On failure it closes the connection and rethrows. */
+export function openDataStore(
+  services: Pick<Services, 'openDatabase' | 'clock' | 'createId'>,
+): DataStore {
+  const database = services.openDatabase();
+  let initialData: Data;
+  try {
+    prepareDatabase(database);
+    createChangeLog(database);
+    initialData = readAllData(database);
+  } catch (error) {
+    database.close();
+    throw error;
+  }
+
+  const { setState, ...store } = createStore(() => initialData);
+  return {
+    ...store,
+    reader: database,
+    write(operation) {
+      const transaction: Transaction = {
+        run: database.run,
+        getAll: database.getAll,
+        now: new Date(services.clock.getWallMs()).toISOString(),
+        createId: services.createId,
+      };
+      const { result, data } = runTransaction(database, () => ({
+        result: operation(transaction),
+        data: readChangedData(database, store.getState()),
+      }));
+      setState(data);
+      return result;
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import type { AudioServices } from '@/lib/services/audio';
+
+export function createFakeAudioServices(): AudioServices {
+  return {};
+}

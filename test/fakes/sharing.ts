@@ -1,0 +1,5 @@
+import type { SharingServices } from '@/lib/services/sharing';
+
+export function createFakeSharingServices(): SharingServices {
+  return {};
+}
