@@ -78,6 +78,33 @@ CREATE TABLE recording (
 ) STRICT;
 CREATE INDEX recordingByShow ON recording (showId);
 
+-- A recording from Start until it is saved. fileUri is the .m4a that saving will write.
+CREATE TABLE pendingRecording (
+  id TEXT PRIMARY KEY,
+  showId TEXT NOT NULL REFERENCES show ON DELETE CASCADE,
+  fileUri TEXT NOT NULL,
+  createdAt TEXT NOT NULL
+) STRICT;
+
+-- The files that the microphone wrote for a pending recording, in order of position.
+CREATE TABLE pendingSegment (
+  position INTEGER PRIMARY KEY,
+  pendingRecordingId TEXT NOT NULL REFERENCES pendingRecording ON DELETE CASCADE,
+  fileUri TEXT NOT NULL,
+  createdAt TEXT NOT NULL
+) STRICT;
+
+-- Files to delete. A row's deletion, cascades included, queues its file in the same transaction.
+CREATE TABLE discardedFile (fileUri TEXT PRIMARY KEY) STRICT;
+CREATE TRIGGER discardRecordingFile AFTER DELETE ON recording
+  BEGIN INSERT OR IGNORE INTO discardedFile VALUES (OLD.fileUri); END;
+CREATE TRIGGER discardPendingRecordingFile AFTER DELETE ON pendingRecording
+  BEGIN INSERT OR IGNORE INTO discardedFile VALUES (OLD.fileUri); END;
+CREATE TRIGGER discardPendingSegmentFile AFTER DELETE ON pendingSegment
+  BEGIN INSERT OR IGNORE INTO discardedFile VALUES (OLD.fileUri); END;
+CREATE TRIGGER retainRecordingFile AFTER INSERT ON recording
+  BEGIN DELETE FROM discardedFile WHERE fileUri = NEW.fileUri; END;
+
 -- Unfinished work that must survive the process, such as an editor draft or a running timer.
 CREATE TABLE checkpoint (
   name TEXT PRIMARY KEY,
