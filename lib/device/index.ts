@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { Appearance } from 'react-native';
 
 import type { Services } from '@/lib/services';
 
@@ -20,6 +21,8 @@ export function createDeviceServices(): Services {
     lifecycle: deviceLifecycle,
     haptics: deviceHaptics,
     keepAwake: deviceKeepAwake,
+    setNativeAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     ...createDeviceAudioServices(),
     ...createDevicePickerServices(),
     ...createDeviceSharingServices(),

@@ -16,3 +16,9 @@ export function formatCount(count: number, noun: string): string {
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Returns "121 / 120" if `text` is longer than `limit` code points, and otherwise undefined. */
+export function formatOverflowCounter(text: string, limit: number): string | undefined {
+  const count = text.length > limit ? countCodePoints(text) : text.length;
+  return count > limit ? `${formatNumber(count)} / ${formatNumber(limit)}` : undefined;
+}

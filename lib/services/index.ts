@@ -1,3 +1,5 @@
+import type { Appearance } from '@/lib/preferences/preferenceStore';
+
 import type { AudioServices } from './audio';
 import type { Database } from './database';
 import type { PickerServices } from './pickers';
@@ -13,4 +15,6 @@ export interface Services extends AudioServices, PickerServices, SharingServices
   lifecycle: AppLifecycle;
   haptics: Haptics;
   keepAwake: KeepAwake;
+  /** Makes the keyboard and the system's pickers follow the app's Appearance setting. */
+  setNativeAppearance(appearance: Appearance): void;
 }

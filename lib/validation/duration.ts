@@ -7,6 +7,8 @@ export type DurationUnit = 'hours' | 'minutes' | 'seconds';
 /** A duration as typed into its steppers. */
 export type DurationInput = Record<DurationUnit, string>;
 
+export const INVALID_DURATION_MESSAGE = 'Use whole numbers only, like 2 or 30.';
+
 export const MAX_BY_UNIT: Record<DurationUnit, number> = { hours: 3, minutes: 59, seconds: 59 };
 
 /** Parses typed digits and clamps them to `max`. Empty text is 0; any other text is null. */
@@ -33,7 +35,7 @@ export function parseDurationInput(input: DurationInput): number | null {
 export const durationInputSchema = z
   .object({ hours: z.string(), minutes: z.string(), seconds: z.string() })
   .transform(parseDurationInput)
-  .pipe(z.number('Use whole numbers only, like 2 or 30.'));
+  .pipe(z.number(INVALID_DURATION_MESSAGE));
 
 /** Converts a DurationInput to seconds, with null for 0, which means "none". */
 export const optionalDurationInputSchema = durationInputSchema.transform(

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/lib/design/scales';
+
+import { Button, type ButtonProps } from './Button';
+
+/** The buttons at the bottom of a screen or sheet, side by side. The main action goes last. */
+export function ActionBar({ actions }: { actions: ButtonProps[] }): ReactNode {
+  return (
+    <View style={styles.bar}>
+      {actions.map((action, index) => (
+        <Button key={index} {...action} style={styles.button} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.md,
+  },
+  button: { flex: 1 },
+});

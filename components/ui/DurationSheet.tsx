@@ -1,0 +1,41 @@
+import { useState, type ReactNode } from 'react';
+
+import { parseDurationInput, toDurationInput } from '@/lib/validation/duration';
+
+import { DurationField } from './DurationField';
+import { Sheet } from './Sheet';
+
+interface Props {
+  title: string;
+  /** The field's label, such as "Target" or "Slot". */
+  label: string;
+  initialSec: number | null;
+  hasPresets?: boolean;
+  /** Receives null for 0, which means none. The caller closes the sheet once the value is stored. */
+  onSave: (totalSec: number | null) => void;
+  onClose: () => void;
+}
+
+export function DurationSheet({
+  title,
+  label,
+  initialSec,
+  hasPresets,
+  onSave,
+  onClose,
+}: Props): ReactNode {
+  const [input, setInput] = useState(() => toDurationInput(initialSec));
+  const totalSec = parseDurationInput(input);
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      actions={[
+        { label: 'Clear', variant: 'tonal', onPress: () => onSave(null) },
+        { label: 'Done', isDisabled: totalSec === null, onPress: () => onSave(totalSec || null) },
+      ]}
+    >
+      <DurationField label={label} value={input} onChange={setInput} hasPresets={hasPresets} />
+    </Sheet>
+  );
+}

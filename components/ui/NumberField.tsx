@@ -1,0 +1,130 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { useStableCallback } from '@/hooks/useStableCallback';
+import { SPACING } from '@/lib/design/scales';
+import { FONTS, MAX_CHROME_FONT_SCALE } from '@/lib/design/textStyles';
+import { parseStepperText } from '@/lib/validation/duration';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Input } from './Input';
+
+const REPEAT_DELAY_MS = 350;
+const REPEAT_INTERVAL_MS = 80;
+
+interface StepButtonProps {
+  icon: 'minus' | 'plus';
+  label: string;
+  onStep: () => void;
+}
+
+function StepButton({ icon, label, onStep }: StepButtonProps): ReactNode {
+  const step = useStableCallback(onStep);
+  const interval = useRef<ReturnType<typeof setInterval>>(undefined);
+  useEffect(() => () => clearInterval(interval.current), []);
+  return (
+    <IconButton
+      variant="plain"
+      icon={icon}
+      label={label}
+      onPress={step}
+      delayLongPress={REPEAT_DELAY_MS}
+      onLongPress={() => {
+        step();
+        interval.current = setInterval(step, REPEAT_INTERVAL_MS);
+      }}
+      onPressOut={() => clearInterval(interval.current)}
+    />
+  );
+}
+
+interface Props {
+  /** The accessible name, such as "Minutes". */
+  label: string;
+  /** Shown after the number, such as "min". */
+  unit: string;
+  /** The typed text, which can be invalid. */
+  value: string;
+  max: number;
+  onChange: (value: string) => void;
+  hasStepButtons?: boolean;
+}
+
+/** A whole number from 0 to `max`. A larger number is clamped as it is typed. */
+export function NumberField({
+  label,
+  unit,
+  value,
+  max,
+  onChange,
+  hasStepButtons,
+}: Props): ReactNode {
+  const { haptics } = useServices();
+  const number = parseStepperText(value, max);
+
+  function handleChangeText(text: string): void {
+    const parsed = parseStepperText(text, max);
+    onChange(parsed === null || text === '' ? text : String(parsed));
+  }
+
+  function renderStepButton(icon: 'minus' | 'plus', verb: string, delta: number): ReactNode {
+    const stepValue = (): void => {
+      const next = Math.min(Math.max((number ?? 0) + delta, 0), max);
+      if (next === number) return;
+      haptics.play('selection');
+      onChange(String(next));
+    };
+    return (
+      hasStepButtons && (
+        <StepButton icon={icon} label={`${verb} ${label.toLowerCase()}`} onStep={stepValue} />
+      )
+    );
+  }
+
+  return (
+    <Input
+      aria-label={label}
+      value={value}
+      onChangeText={handleChangeText}
+      placeholder="0"
+      inputMode="numeric"
+      selectTextOnFocus
+      isInvalid={number === null}
+      maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+      frameStyle={[styles.frame, hasStepButtons && styles.stepperFrame]}
+      style={styles.number}
+      leading={renderStepButton('minus', 'Decrease', -1)}
+      trailing={
+        <>
+          <View aria-hidden style={styles.unit}>
+            <AppText
+              variant="small"
+              color="onSurfaceVariant"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+            >
+              {unit}
+            </AppText>
+          </View>
+          {renderStepButton('plus', 'Increase', 1)}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, minHeight: 56 },
+  // Narrower than this, the two buttons leave no room for two digits, so the row wraps.
+  stepperFrame: { minWidth: 160 },
+  number: {
+    fontFamily: FONTS.extraBold,
+    fontSize: 22,
+    paddingHorizontal: 0,
+    paddingVertical: SPACING.sm,
+    textAlign: 'right',
+  },
+  unit: { flex: 1, paddingLeft: SPACING.xs, paddingTop: SPACING.xs },
+});

@@ -1,0 +1,29 @@
+import type { FlatListProps } from 'react-native';
+
+/** Enough rows to fill a phone's first frame. The list renders the rest in later batches. */
+const INITIAL_CONTENT_HEIGHT = 560;
+
+type FixedRowProps = Pick<
+  FlatListProps<unknown>,
+  | 'getItemLayout'
+  | 'initialNumToRender'
+  | 'maxToRenderPerBatch'
+  | 'windowSize'
+  | 'keyboardDismissMode'
+  | 'keyboardShouldPersistTaps'
+  | 'contentContainerStyle'
+> & { keyExtractor: (row: { id: string }) => string };
+
+/** FlatList props for rows of one height, whose cost then does not depend on the row count. */
+export function getFixedRowProps(rowHeight: number, bottomPadding: number): FixedRowProps {
+  return {
+    keyExtractor: (row) => row.id,
+    getItemLayout: (_, index) => ({ index, length: rowHeight, offset: rowHeight * index }),
+    initialNumToRender: Math.ceil(INITIAL_CONTENT_HEIGHT / rowHeight),
+    maxToRenderPerBatch: 6,
+    windowSize: 5,
+    keyboardDismissMode: 'on-drag',
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: { paddingBottom: bottomPadding },
+  };
+}

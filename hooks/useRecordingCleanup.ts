@@ -1,0 +1,3 @@
+export function useRecordingCleanup(): (showId: string) => () => void {
+  return () => () => undefined;
+}

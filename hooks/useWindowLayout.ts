@@ -1,0 +1,24 @@
+import { useWindowDimensions } from 'react-native';
+
+import { SIZE } from '@/lib/design/scales';
+import { MAX_FONT_SCALE } from '@/lib/design/textStyles';
+
+const TABLET_WIDTH = 700;
+
+export interface WindowLayout {
+  /** A tablet, or any window in landscape: there is room for two columns. */
+  isWide: boolean;
+  /** A phone in landscape. */
+  isShort: boolean;
+  /** The factor by which text is enlarged, for layouts with a fixed height. */
+  fontScale: number;
+}
+
+export function useWindowLayout(): WindowLayout {
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    isWide: width >= TABLET_WIDTH || width > height,
+    isShort: height < SIZE.compactHeight,
+    fontScale: Math.min(fontScale, MAX_FONT_SCALE),
+  };
+}
