@@ -49,7 +49,6 @@ export function createFakeDatabaseFile(initialBytes?: Uint8Array) {
         tables.map(({ name }) => [name, this.getAll(`SELECT * FROM ${name}`)]),
       );
     },
-    /** Resets the connection, so `open` must be called again before the next write. */
     exportBytes: () => connection.export(),
   };
 }

@@ -24,6 +24,7 @@ export function createFakeServices(databaseBytes?: Uint8Array) {
     lifecycle: createFakeLifecycle(),
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),
+    setNativeAppearance: jest.fn(),
     ...createFakeAudioServices(),
     ...createFakePickerServices(),
     ...createFakeSharingServices(),

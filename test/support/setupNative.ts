@@ -1,3 +1,22 @@
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+
+// The stock mock lacks useReducedMotion.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
+
+// Calls the listeners newest first until one handles the event, as Android's BackHandler does.
+jest.mock('react-native/Libraries/Utilities/BackHandler', () => {
+  const listeners = [];
+  const BackHandler = {
+    addEventListener(_eventName, listener) {
+      listeners.unshift(listener);
+      return { remove: () => listeners.splice(listeners.indexOf(listener), 1) };
+    },
+    mockPressBack: () => void [...listeners].some((listener) => listener()),
+  };
+  return { __esModule: true, default: BackHandler };
+});

@@ -1,0 +1,3 @@
+export function RecordingList(_props: { showId: string }): null {
+  return null;
+}

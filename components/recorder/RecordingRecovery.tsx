@@ -1,0 +1,3 @@
+export function RecordingRecovery(): null {
+  return null;
+}
