@@ -60,6 +60,7 @@ module.exports = {
         enableBackgroundPlayback: false,
       },
     ],
+    './plugins/withAudioExcludedFromBackup',
     'expo-mail-composer',
     // Without scene support, a build from Xcode 27 is reported to crash at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
