@@ -25,6 +25,7 @@ export const STATUS_LABELS: Record<RecorderStatus, string> = {
 
 export const NO_SOUND_MESSAGE = 'No sound detected';
 export const FOREGROUND_ONLY_MESSAGE = 'Keep Tightset open while recording.';
+export const SAVE_FAILED_TITLE = 'Recording not saved yet';
 export const SAVE_FAILED_MESSAGE =
   'Your audio is safe on this phone, but saving didn’t finish. Free up some storage, then retry.';
 
@@ -58,7 +59,7 @@ function listSaveDetails(result: SaveResult): string[] {
 export function describeSaveResult(result: SaveResult): SaveMessage {
   switch (result.outcome) {
     case 'failed':
-      return { title: 'Recording not saved yet', detail: SAVE_FAILED_MESSAGE };
+      return { title: SAVE_FAILED_TITLE, detail: SAVE_FAILED_MESSAGE };
     case 'empty':
       return { title: 'Nothing was recorded', detail: 'The microphone delivered no audio.' };
     case 'saved':

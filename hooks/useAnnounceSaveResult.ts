@@ -1,0 +1,31 @@
+import { useCallback } from 'react';
+
+import { useOverlays } from '@/contexts/OverlayContext';
+import { useRecorder } from '@/contexts/RecorderContext';
+import type { DialogAction } from '@/lib/overlays/overlayStore';
+import { describeSaveResult } from '@/lib/recording/messages';
+import type { SaveResult } from '@/lib/recording/types';
+
+type AnnounceSaveResult = (result: SaveResult | null) => void;
+
+/** Confirms an ordinary save in a snackbar, and explains any other in a dialog. A failure offers Retry. */
+export function useAnnounceSaveResult(): AnnounceSaveResult {
+  const recorder = useRecorder();
+  const { showDialog, showSnackbar } = useOverlays();
+
+  return useCallback<AnnounceSaveResult>(
+    function announce(result) {
+      if (!result) return;
+      const { title, detail } = describeSaveResult(result);
+      if (detail === null) return showSnackbar({ message: title });
+
+      const retry = (): void => void recorder.retrySave(result.showId).then(announce);
+      const actions: DialogAction[] =
+        result.outcome === 'failed'
+          ? [{ label: 'Retry', variant: 'primary', onPress: retry }, { label: 'Not now' }]
+          : [{ label: 'OK', variant: 'primary' }];
+      showDialog({ title, message: detail, actions });
+    },
+    [recorder, showDialog, showSnackbar],
+  );
+}
