@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { AppProviders } from '@/components/app/AppProviders';
 import { RootStack } from '@/components/app/RootStack';
+import { JokeDraftRecovery } from '@/components/jokes/JokeDraftRecovery';
 import { RecordingRecovery } from '@/components/recorder/RecordingRecovery';
 import { AppErrorBoundary } from '@/components/settings/AppErrorBoundary';
 
@@ -17,6 +18,7 @@ export default function RootLayout(): ReactNode {
       <AppErrorBoundary>
         <RootStack />
       </AppErrorBoundary>
+      <JokeDraftRecovery />
       <RecordingRecovery />
     </AppProviders>
   );

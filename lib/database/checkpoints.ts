@@ -2,7 +2,7 @@ import type { Database } from '@/lib/services/database';
 
 import type { Transaction } from './transaction';
 
-export type CheckpointName = 'jokeDraft' | 'timer';
+export type CheckpointName = `jokeDraft:${string}` | 'timer';
 
 /** Returns the value last saved under `name`, or null. */
 export function readCheckpoint<Value>(

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-import { durationInputSchema } from '@/lib/validation/duration';
+import {
+  durationInputSchema,
+  parseDurationInput,
+  toDurationInput,
+} from '@/lib/validation/duration';
 import { LIMITS } from '@/lib/validation/limits';
 import { createLineSchema, createTextSchema } from '@/lib/validation/text';
 
@@ -26,4 +30,23 @@ export interface Joke extends JokeFields {
   sortIndex: number;
   createdAt: string;
   updatedAt: string;
+}
+
+/** Returns the editor's initial values for `joke`, or for a new joke if it is null. */
+export function toJokeFormValues(joke: JokeFields | null): JokeFormValues {
+  return {
+    title: joke?.title ?? '',
+    status: joke?.status ?? 'working',
+    length: toDurationInput(joke?.durationSec ?? 0),
+    notes: joke?.notes ?? '',
+  };
+}
+
+export function hasSameValues(first: JokeFormValues, second: JokeFormValues): boolean {
+  return (
+    first.title === second.title &&
+    first.status === second.status &&
+    first.notes === second.notes &&
+    parseDurationInput(first.length) === parseDurationInput(second.length)
+  );
 }

@@ -1,0 +1,126 @@
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { FlatList } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { JokePeek } from '@/components/jokes/JokePeek';
+import { JokeQueryControls } from '@/components/jokes/JokeQueryControls';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { getFixedRowProps } from '@/components/ui/fixedRows';
+import { MenuSheet } from '@/components/ui/MenuSheet';
+import { createStylesHook } from '@/hooks/createStylesHook';
+import type { DragHandlers } from '@/hooks/useJokeDrag';
+import { useJokeQuery } from '@/hooks/useJokeQuery';
+import { useScrollReset } from '@/hooks/useScrollReset';
+import { RADIUS, SPACING } from '@/lib/design/scales';
+import type { Joke } from '@/lib/jokes/schema';
+import { describeEmptyResult, filterJokes } from '@/lib/jokes/search';
+
+import { AvailableRow } from './AvailableRow';
+
+interface Props {
+  allJokes: readonly Joke[];
+  /** The jokes that are already in the set list. */
+  placedJokeIds: readonly string[];
+  rowHeight: number;
+  hasControls: boolean;
+  dragHandlers: DragHandlers;
+  onAdd: (joke: Joke) => void;
+  style: StyleProp<ViewStyle>;
+}
+
+export function AvailablePane({
+  allJokes,
+  placedJokeIds,
+  rowHeight,
+  hasControls,
+  dragHandlers,
+  onAdd,
+  style,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const queryState = useJokeQuery();
+  const { query } = queryState;
+  const listRef = useScrollReset(allJokes, query);
+  const [peekedJokeId, setPeekedJokeId] = useState<string | null>(null);
+  const [menuJoke, setMenuJoke] = useState<Joke | null>(null);
+
+  const matchingJokes = useMemo(() => filterJokes(allJokes, query), [allJokes, query]);
+  const jokes = useMemo(() => {
+    const placedIds = new Set(placedJokeIds);
+    return matchingJokes.filter((joke) => !placedIds.has(joke.id));
+  }, [matchingJokes, placedJokeIds]);
+
+  function describeEmptyPane(): string {
+    if (allJokes.length === 0) return 'No jokes yet. Add your first bit.';
+    if (matchingJokes.length === 0) return describeEmptyResult(query);
+    return matchingJokes === allJokes
+      ? 'Every bit is in this set.'
+      : 'Every matching bit is in this set.';
+  }
+
+  return (
+    <View testID="available-pane" style={[styles.pane, style]}>
+      {hasControls && allJokes.length > 0 && (
+        <JokeQueryControls state={queryState} chipFill="surface" />
+      )}
+      {jokes.length === 0 ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
+          <AppText color="onSurfaceVariant" isCentered>
+            {describeEmptyPane()}
+          </AppText>
+          <Button
+            variant="tonal"
+            icon="plus"
+            label="Write a new bit"
+            onPress={() => router.navigate('/jokes/new')}
+          />
+        </ScrollView>
+      ) : (
+        <FlatList
+          ref={listRef}
+          data={jokes}
+          renderItem={({ item }) => (
+            <AvailableRow
+              joke={item}
+              term={query.term}
+              height={rowHeight}
+              dragHandlers={dragHandlers}
+              onAdd={onAdd}
+              onPeek={setPeekedJokeId}
+              onOpenMenu={setMenuJoke}
+            />
+          )}
+          {...getFixedRowProps(rowHeight, insets.bottom + SPACING.md)}
+        />
+      )}
+      <JokePeek jokeId={peekedJokeId} onClose={() => setPeekedJokeId(null)} />
+      {menuJoke && (
+        <MenuSheet
+          title={menuJoke.title}
+          onClose={() => setMenuJoke(null)}
+          items={[{ icon: 'playlist-plus', label: 'Add to end', onPress: () => onAdd(menuJoke) }]}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  pane: {
+    backgroundColor: colors.surfaceVariant,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    paddingTop: SPACING.md,
+  },
+  empty: {
+    alignItems: 'center',
+    flexGrow: 1,
+    gap: SPACING.md,
+    justifyContent: 'center',
+    padding: SPACING.md,
+  },
+}));

@@ -1,0 +1,102 @@
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { JokePeek } from '@/components/jokes/JokePeek';
+import { AppText } from '@/components/ui/AppText';
+import { ReorderableList, type ReorderProps } from '@/components/ui/ReorderableList';
+import { createStylesHook } from '@/hooks/createStylesHook';
+import type { JokeDrag } from '@/hooks/useJokeDrag';
+import type { EntryActions } from '@/hooks/useSetListEntries';
+import { RADIUS, SPACING } from '@/lib/design/scales';
+import type { Joke } from '@/lib/jokes/schema';
+
+import { EntryRow } from './EntryRow';
+
+export interface Entry {
+  id: string;
+  joke: Joke;
+  number: number;
+}
+
+const getTitle = (entry: Entry): string => entry.joke.title;
+
+interface Props {
+  jokes: readonly Joke[];
+  rowHeight: number;
+  actions: EntryActions;
+  drag: JokeDrag<Entry>;
+  bottomInset: number;
+}
+
+/** The running order, which is also the drop target. */
+export function EntriesPane({ jokes, rowHeight, actions, drag, bottomInset }: Props): ReactNode {
+  const styles = useStyles();
+  const { paneRef, listRef, setScrollOffset } = drag;
+  const [peekedJokeId, setPeekedJokeId] = useState<string | null>(null);
+  const entries = useMemo(
+    () => jokes.map((joke, index) => ({ id: joke.id, joke, number: index + 1 })),
+    [jokes],
+  );
+
+  const renderRow = useCallback(
+    ({ joke, number }: Entry, reorderProps: ReorderProps) => (
+      <EntryRow
+        joke={joke}
+        number={number}
+        onPeek={setPeekedJokeId}
+        onRemove={actions.remove}
+        {...reorderProps}
+      />
+    ),
+    [actions],
+  );
+
+  function moveEntry(fromIndex: number, toIndex: number): void {
+    const joke = jokes[fromIndex];
+    if (joke) actions.place(joke, toIndex);
+  }
+
+  return (
+    <View ref={paneRef} collapsable={false} testID="set-list-pane" style={styles.pane}>
+      <ReorderableList
+        rows={entries}
+        rowHeight={rowHeight}
+        renderRow={renderRow}
+        getLabel={getTitle}
+        onMove={moveEntry}
+        bottomPadding={bottomInset + SPACING.xs}
+        listRef={listRef}
+        onScrollOffsetChange={setScrollOffset}
+      />
+      {entries.length === 0 && (
+        <View style={styles.placeholder}>
+          <AppText variant="title" isCentered>
+            Drag bits here
+          </AppText>
+          <AppText variant="small" color="onSurfaceVariant" isCentered>
+            or tap + to add one to the end.
+          </AppText>
+        </View>
+      )}
+      <JokePeek jokeId={peekedJokeId} onClose={() => setPeekedJokeId(null)} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  pane: { flex: 1, overflow: 'hidden' },
+  placeholder: {
+    borderColor: colors.outline,
+    borderRadius: RADIUS.card,
+    borderStyle: 'dashed',
+    borderWidth: 1.5,
+    bottom: SPACING.md,
+    justifyContent: 'center',
+    left: SPACING.gutter,
+    overflow: 'hidden',
+    paddingHorizontal: SPACING.lg,
+    position: 'absolute',
+    right: SPACING.gutter,
+    top: SPACING.xs,
+  },
+}));
