@@ -1,7 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { TabScreen } from '@/components/ui/TabScreen';
-
-export default function ShowsRoute(): ReactNode {
-  return <TabScreen title="Shows" summary="" />;
-}
+export { ShowsScreen as default } from '@/components/shows/ShowsScreen';

@@ -30,16 +30,38 @@ export function copySetListToShow(transaction: Transaction, showId: string): voi
   transaction.run('UPDATE show SET updatedAt = ? WHERE id = ?', [transaction.now, showId]);
 }
 
-/** Copies set list `setListId` to each of its shows that has not been performed yet. */
-export function updateUpcomingShows(transaction: Transaction, setListId: string): void {
+/** Copies its set list to each show whose `column` equals `value` and that is still upcoming. */
+function updateUpcomingShowsBy(
+  transaction: Transaction,
+  column: 'id' | 'setListId',
+  value: string,
+): void {
   const cutoff = new Date(Date.parse(transaction.now) - FOLLOW_PERIOD_MS).toISOString();
   const shows = transaction.getAll<{ id: string }>(
     `SELECT id FROM show
-     WHERE setListId = ? AND performedAt > ? AND actualSec IS NULL
+     WHERE ${column} = ? AND setListId IS NOT NULL AND performedAt > ? AND actualSec IS NULL
        AND NOT EXISTS (SELECT 1 FROM recording WHERE showId = show.id)`,
-    [setListId, cutoff],
+    [value, cutoff],
   );
   for (const show of shows) copySetListToShow(transaction, show.id);
+}
+
+/** Copies set list `setListId` to each of its shows that has not been performed yet. */
+export function updateUpcomingShows(transaction: Transaction, setListId: string): void {
+  updateUpcomingShowsBy(transaction, 'setListId', setListId);
+}
+
+/** Copies its set list to show `showId`, unless the show has been performed. */
+export function updateShowIfUpcoming(transaction: Transaction, showId: string): void {
+  updateUpcomingShowsBy(transaction, 'id', showId);
+}
+
+/** Whether `entries` are exactly the jokes `jokeIds`, in the same order. */
+export function matchesJokeIds(entries: readonly ShowEntry[], jokeIds: readonly string[]): boolean {
+  return (
+    entries.length === jokeIds.length &&
+    entries.every((entry, index) => entry.jokeId === jokeIds[index])
+  );
 }
 
 /** Stores the current title and length of joke `jokeId` in its shows, ahead of its deletion. */

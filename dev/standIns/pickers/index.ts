@@ -1,5 +1,7 @@
 import type { PickerServices } from '@/lib/services/pickers';
 
+import { DateTimeInput } from './DateTimeInput';
+
 export function createPreviewPickerServices(): PickerServices {
-  return {};
+  return { dateTimePicker: { kind: 'view', View: DateTimeInput } };
 }

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { createStylesHook } from '@/hooks/createStylesHook';
+import { RADIUS, SIZE, SPACING } from '@/lib/design/scales';
+
+interface Props {
+  /** The accessible name is "<label>, <value>". */
+  label: string;
+  value: string;
+  icon?: IconName;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Looks like an input and opens a picker. */
+export function SelectButton({ label, value, icon, onPress, style }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${label}, ${value}`}
+      onPress={onPress}
+      style={({ pressed }) => [styles.frame, style, pressed && styles.pressed]}
+    >
+      <AppText numberOfLines={2} style={styles.value}>
+        {value}
+      </AppText>
+      {icon && <Icon name={icon} />}
+    </Pressable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  frame: {
+    alignItems: 'center',
+    backgroundColor: colors.surface,
+    borderColor: colors.outlineVariant,
+    borderRadius: RADIUS.field,
+    borderWidth: 1,
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    minHeight: SIZE.touchTarget,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  pressed: { opacity: 0.6 },
+  value: { flexGrow: 1, flexShrink: 1 },
+}));

@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { FormScreen } from '@/components/ui/FormScreen';
+import { IconButton } from '@/components/ui/IconButton';
+import { useData } from '@/contexts/DataContext';
+import { useConfirmDelete } from '@/hooks/useConfirmDelete';
+import { goBack } from '@/hooks/useLeaveGuard';
+import { useRecordingCleanup } from '@/hooks/useRecordingCleanup';
+import { useShowForm } from '@/hooks/useShowForm';
+import type { ShowWithVenue } from '@/hooks/useShowWithVenue';
+import { useWrite } from '@/hooks/useWrite';
+import { getShowValues, updateShowFromForm } from '@/lib/shows/form';
+import { describeShowDeletion } from '@/lib/shows/labels';
+import { deleteShow } from '@/lib/shows/repository';
+
+import { ShowFormFields } from './ShowFormFields';
+
+/** The editor and the Show Detail under it. */
+const SHOW_SCREEN_COUNT = 2;
+
+export function ShowEditor({ show, venue }: ShowWithVenue): ReactNode {
+  const write = useWrite();
+  const confirmDelete = useConfirmDelete();
+  const prepareRecordingCleanup = useRecordingCleanup();
+  const recordingCount = useData(
+    (data) => data.recordings.rows.filter((row) => row.showId === show.id).length,
+  );
+  const [initialValues] = useState(() => getShowValues(show, venue));
+  const { form, submit, leave } = useShowForm(initialValues);
+
+  function saveShow(): void {
+    submit((output) =>
+      write(
+        (transaction) => updateShowFromForm(transaction, show.id, initialValues, output),
+        () => leave(),
+      ),
+    );
+  }
+
+  function deleteAndLeave(): void {
+    const deleteRecordingFiles = prepareRecordingCleanup(show.id);
+    write(
+      (transaction) => deleteShow(transaction, show.id),
+      () => {
+        deleteRecordingFiles();
+        leave(() => router.dismiss(SHOW_SCREEN_COUNT));
+      },
+    );
+  }
+
+  return (
+    <FormScreen
+      title="Edit show"
+      headerTrailing={
+        <IconButton
+          icon="trash-can-outline"
+          label="Delete show"
+          onPress={() =>
+            confirmDelete('Delete this show?', describeShowDeletion(recordingCount), deleteAndLeave)
+          }
+        />
+      }
+      actions={[
+        { label: 'Cancel', variant: 'tonal', onPress: goBack },
+        { label: 'Save', onPress: saveShow },
+      ]}
+    >
+      <ShowFormFields form={form} />
+    </FormScreen>
+  );
+}
