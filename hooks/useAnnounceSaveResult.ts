@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 
+import { useDataStore } from '@/contexts/DataContext';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { useRecorder } from '@/contexts/RecorderContext';
 import type { DialogAction } from '@/lib/overlays/overlayStore';
@@ -11,12 +12,15 @@ type AnnounceSaveResult = (result: SaveResult | null) => void;
 /** Confirms an ordinary save in a snackbar, and explains any other in a dialog. A failure offers Retry. */
 export function useAnnounceSaveResult(): AnnounceSaveResult {
   const recorder = useRecorder();
+  const store = useDataStore();
   const { showDialog, showSnackbar } = useOverlays();
 
   return useCallback<AnnounceSaveResult>(
     function announce(result) {
       if (!result) return;
-      const { title, detail } = describeSaveResult(result);
+      const { shows, venues } = store.getState();
+      const venue = venues.byId.get(shows.byId.get(result.showId)?.venueId ?? '');
+      const { title, detail } = describeSaveResult(result, venue?.name);
       if (detail === null) return showSnackbar({ message: title });
 
       const retry = (): void => void recorder.retrySave(result.showId).then(announce);
@@ -26,6 +30,6 @@ export function useAnnounceSaveResult(): AnnounceSaveResult {
           : [{ label: 'OK', variant: 'primary' }];
       showDialog({ title, message: detail, actions });
     },
-    [recorder, showDialog, showSnackbar],
+    [recorder, store, showDialog, showSnackbar],
   );
 }

@@ -12,6 +12,8 @@ import { useAnnounceSaveResult } from './useAnnounceSaveResult';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useStableCallback } from './useStableCallback';
 
+const LEAVE_QUESTION = 'Stop and save?';
+
 /**
  * Keeps the Recorder screen open until its recording is saved, whatever stopped it, and then
  * returns to the show. Returns the outcome of this screen's latest save, or null.
@@ -20,14 +22,14 @@ export function useRecorderExit(showId: string): SaveResult['outcome'] | null {
   const recorder = useRecorder();
   const status = useStore(recorder.state, (state) => state.status);
   const { haptics } = useServices();
-  const { showDialog } = useOverlays();
+  const overlays = useOverlays();
   const announceSaveResult = useAnnounceSaveResult();
   const [outcome, setOutcome] = useState<SaveResult['outcome'] | null>(null);
 
   const { leave } = useLeaveGuard(isCapturing(status) || status === 'saving', () => {
     if (status === 'saving') return;
-    showDialog({
-      title: 'Stop and save?',
+    overlays.showDialog({
+      title: LEAVE_QUESTION,
       message: 'The recording will be saved to this show.',
       actions: [
         { label: 'Stop and save', variant: 'primary', onPress: recorder.stop },
@@ -37,6 +39,10 @@ export function useRecorderExit(showId: string): SaveResult['outcome'] | null {
   });
 
   const handleResult = useStableCallback((result: SaveResult) => {
+    // The recording can stop by itself while the question is open.
+    const [dialog] = overlays.getState().dialogs;
+    if (dialog?.title === LEAVE_QUESTION) overlays.closeDialog(dialog.id);
+
     setOutcome(result.outcome);
     if (result.outcome === 'failed') return;
     if (result.outcome === 'saved') haptics.play('success');

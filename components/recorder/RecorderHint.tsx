@@ -11,8 +11,8 @@ import { FOREGROUND_ONLY_MESSAGE, NO_SOUND_MESSAGE } from '@/lib/recording/messa
 import type { RecorderStatus } from '@/lib/recording/recorderTypes';
 
 const HINTS: Partial<Record<RecorderStatus, string>> = {
-  idle: 'Point the microphone at the stage',
-  starting: 'Point the microphone at the stage',
+  idle: 'Keep the microphone uncovered',
+  starting: 'Keep the microphone uncovered',
   recording: 'Keeps recording with the screen locked',
   paused: 'Resume adds to the same recording',
   interrupted: 'Everything so far is safe',

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { ActionBar } from '@/components/ui/ActionBar';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -47,15 +48,19 @@ export function RecorderScreen({ show }: { show: Show }): ReactNode {
   function renderContent(): ReactNode {
     if (status === 'failed') {
       return (
-        <EmptyState
-          illustration="droppedMicrophone"
-          title={SAVE_FAILED_TITLE}
-          message={SAVE_FAILED_MESSAGE}
-          actions={[
-            { label: 'Retry', onPress: () => recorder.retrySave(show.id) },
-            { label: 'Not now', variant: 'tonal', onPress: goBack },
-          ]}
-        />
+        <>
+          <EmptyState
+            illustration="droppedMicrophone"
+            title={SAVE_FAILED_TITLE}
+            message={SAVE_FAILED_MESSAGE}
+          />
+          <ActionBar
+            actions={[
+              { label: 'Not now', variant: 'tonal', onPress: goBack },
+              { label: 'Retry', icon: 'refresh', onPress: () => recorder.retrySave(show.id) },
+            ]}
+          />
+        </>
       );
     }
     if (status === 'idle' && access !== null) {

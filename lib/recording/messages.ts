@@ -35,12 +35,13 @@ export interface SaveMessage {
   detail: string | null;
 }
 
-function listSaveDetails(result: SaveResult): string[] {
+function listSaveDetails(result: SaveResult, venueName?: string): string[] {
   const { cause, durationSec, elapsedSec, unconvertedCount } = result;
   const length = formatDuration(durationSec);
   const details: string[] = [];
   if (cause === 'recovery') {
-    details.push(`Tightset closed before your recording was saved. ${length} was recovered.`);
+    const show = venueName === undefined ? 'your show' : `your show at ${venueName}`;
+    details.push(`Tightset closed before saving. ${length} of audio is now with ${show}.`);
   }
   if (cause === 'lowStorage') {
     details.push(`Recording stopped at ${length} because storage is almost full.`);
@@ -56,7 +57,8 @@ function listSaveDetails(result: SaveResult): string[] {
   return details;
 }
 
-export function describeSaveResult(result: SaveResult): SaveMessage {
+/** `venueName` says where to find a recovered recording, since the user may be on any screen. */
+export function describeSaveResult(result: SaveResult, venueName?: string): SaveMessage {
   switch (result.outcome) {
     case 'failed':
       return { title: SAVE_FAILED_TITLE, detail: SAVE_FAILED_MESSAGE };
@@ -65,7 +67,7 @@ export function describeSaveResult(result: SaveResult): SaveMessage {
     case 'saved':
       return {
         title: result.cause === 'recovery' ? 'Recording recovered' : 'Recording saved',
-        detail: listSaveDetails(result).join(' ') || null,
+        detail: listSaveDetails(result, venueName).join(' ') || null,
       };
   }
 }

@@ -47,13 +47,15 @@ export function createRecorder(
   }
 
   function stopIfStorageIsLow(): void {
-    if (!hasSpaceToContinue(files, meter.getState().elapsedSec)) void stop('lowStorage');
+    if (!hasSpaceToContinue(files, meter.getState().elapsedSec)) void enqueueStop('lowStorage');
   }
 
   function handleSample(elapsedMs: number, levelDb: number): void {
-    const previousSec = meter.getState().elapsedSec;
+    const isNewSecond = Math.floor(elapsedMs / 1000) !== meter.getState().elapsedSec;
+    // Rendering every sample behind a locked screen would only drain the battery.
+    if (!isNewSecond && !services.lifecycle.isActive()) return;
     meter.setState((current) => addSample(current, elapsedMs, levelDb));
-    if (meter.getState().elapsedSec !== previousSec) stopIfStorageIsLow();
+    if (isNewSecond) stopIfStorageIsLow();
   }
 
   function handleSegmentEvent(event: SegmentEvent): void {
@@ -68,7 +70,7 @@ export function createRecorder(
         setStatus('interrupted');
         return void enqueue(closeAbortedSegment);
       case 'stoppedByUser':
-        return void stop('user');
+        return void enqueueStop('user');
     }
   }
 
@@ -141,16 +143,16 @@ export function createRecorder(
     return result;
   }
 
-  const stop = coalesceCalls((cause: SaveJob['cause']) =>
-    enqueue(async () => {
+  function enqueueStop(cause: SaveJob['cause']): Promise<SaveResult | null> {
+    return enqueue(async () => {
       if (!capture) return null;
       const { id, showId } = capture;
       beginSaving(showId);
       await endCapture();
       const { elapsedSec } = meter.getState();
       return finishSaving(await saver.save({ id, showId, cause, elapsedSec }));
-    }),
-  );
+    });
+  }
 
   async function retrySave(showId: string): Promise<SaveResult | null> {
     const jobs = state.getState().unsavedJobs.filter((job) => job.showId === showId);
@@ -180,8 +182,8 @@ export function createRecorder(
     start: coalesceCalls((showId: string) => enqueue(() => start(showId))),
     pause: () => enqueue(pause),
     resume: () => enqueue(resume),
-    stop: () => stop('user'),
-    retrySave: coalesceCalls((showId: string) => enqueue(() => retrySave(showId))),
+    stop: () => enqueueStop('user'),
+    retrySave: (showId) => enqueue(() => retrySave(showId)),
     recover: () => enqueue(() => saver.recover(capture?.id)),
     release,
   };

@@ -32,7 +32,7 @@ export interface Recorder {
   /** Also applies during an interruption, which then does not resume by itself. */
   pause(): Promise<void>;
   resume(): Promise<Refusal | null>;
-  /** Stops and saves. Resolves to null if nothing was being recorded. */
+  /** Stops and saves. Resolves to null if nothing is being recorded, as on a second call. */
   stop(): Promise<SaveResult | null>;
   /** Saves the show's `unsavedJobs` again. Resolves to null if it has none. */
   retrySave(showId: string): Promise<SaveResult | null>;

@@ -89,13 +89,23 @@ async function convertSegments(
   }));
 }
 
-function deletePartialOutput({ services, signal }: SaveContext, pending: PendingRecording): void {
+function findPendingRecording(store: DataStore, id: string): PendingRecording | undefined {
+  return readPendingRecordings(store.reader).find((pending) => pending.id === id);
+}
+
+function deletePartialOutput({ services, store, signal }: SaveContext, id: string): void {
   try {
-    // After an abort, another save may already be writing the same file.
-    if (!signal.aborted) services.files.delete(pending.fileUri);
+    // Once committed, the file is the recording. After an abort, another save may be writing it.
+    const pending = findPendingRecording(store, id);
+    if (pending && !signal.aborted) services.files.delete(pending.fileUri);
   } catch {
     // The next attempt replaces the file.
   }
+}
+
+/** An .m4a that the phone wrote itself needs no conversion, unless a kill left it unplayable. */
+function isPlayableM4a({ fileUri, durationSec }: Omit<Recording, 'id'>): boolean {
+  return fileUri.endsWith('.m4a') && durationSec > 0;
 }
 
 /**
@@ -108,13 +118,13 @@ export async function saveRecording(context: SaveContext, job: SaveJob): Promise
   let pending: PendingRecording | undefined;
   let recordings: Omit<Recording, 'id'>[];
   try {
-    pending = readPendingRecordings(store.reader).find(({ id }) => id === job.id);
+    pending = findPendingRecording(store, job.id);
     if (!pending) return emptyResult;
     recordings = await convertSegments(context, pending);
     throwIfAborted(signal);
     store.write((transaction) => completePendingRecording(transaction, job.id, recordings));
   } catch {
-    if (pending) deletePartialOutput(context, pending);
+    deletePartialOutput(context, job.id);
     return { ...emptyResult, outcome: 'failed' };
   }
 
@@ -124,6 +134,8 @@ export async function saveRecording(context: SaveContext, job: SaveJob): Promise
     ...job,
     outcome: 'saved',
     durationSec: recordings.reduce((total, { durationSec }) => total + durationSec, 0),
-    unconvertedCount: recordings.filter(({ fileUri }) => fileUri !== pending.fileUri).length,
+    unconvertedCount: recordings.filter(
+      (file) => file.fileUri !== pending.fileUri && !isPlayableM4a(file),
+    ).length,
   };
 }

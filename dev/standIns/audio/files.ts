@@ -2,8 +2,6 @@ import { openBrowserStorage, type BrowserStorage } from '@/dev/standIns/browserS
 import type { FileService } from '@/lib/services/files';
 import type { FakeFiles } from '@/test/fakes/files';
 
-type Chunk = Uint8Array<ArrayBuffer>;
-
 export interface PreviewFiles extends FileService, Pick<FakeFiles, 'setBytes' | 'appendBytes'> {
   readBlob(fileUri: string): Promise<Blob>;
 }
@@ -12,9 +10,9 @@ export interface PreviewFiles extends FileService, Pick<FakeFiles, 'setBytes' | 
 export async function openPreviewFiles(freeBytes: number): Promise<PreviewFiles> {
   const sizeStorage = openBrowserStorage<number>('fileSizes');
   const sizesByUri = new Map(await sizeStorage.readAll());
-  const chunkStorageByUri = new Map<string, BrowserStorage<Chunk>>();
+  const chunkStorageByUri = new Map<string, BrowserStorage<Blob>>();
 
-  function getChunkStorage(fileUri: string): BrowserStorage<Chunk> {
+  function getChunkStorage(fileUri: string): BrowserStorage<Blob> {
     const storage = chunkStorageByUri.get(fileUri) ?? openBrowserStorage(`file-${fileUri}`);
     chunkStorageByUri.set(fileUri, storage);
     return storage;
@@ -22,7 +20,7 @@ export async function openPreviewFiles(freeBytes: number): Promise<PreviewFiles>
 
   function writeChunk(fileUri: string, offset: number, bytes: Uint8Array): void {
     const size = Math.max(sizesByUri.get(fileUri) ?? 0, offset + bytes.length);
-    const chunk = bytes.slice();
+    const chunk = new Blob([bytes.slice()]);
     sizesByUri.set(fileUri, size);
     getChunkStorage(fileUri).write((objectStore) => objectStore.put(chunk, offset));
     sizeStorage.write((objectStore) => objectStore.put(size, fileUri));

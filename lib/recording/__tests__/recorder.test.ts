@@ -112,6 +112,14 @@ describe('while recording', () => {
     expect(recorder.meter.getState().levels.at(-1)).toBe(expected);
   });
 
+  test('updates the meter once a second in the background', async () => {
+    const { recorder } = await startRecording(0, ({ lifecycle }) => lifecycle.setActive(false));
+    const listener = jest.fn();
+    recorder.meter.subscribe(listener);
+    await advanceSeconds(3);
+    expect(listener).toHaveBeenCalledTimes(3);
+  });
+
   test('reports silence from 10 s at the floor until the next sound', async () => {
     const { recorder } = await startRecording(9.9, ({ audio }) => {
       audio.getLevelDb = (durationMs) => (durationMs <= 10_000 ? -160 : -20);
