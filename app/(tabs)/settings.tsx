@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { TabScreen } from '@/components/ui/TabScreen';
+import { SettingsScreen } from '@/components/settings/SettingsScreen';
 
 export default function SettingsRoute(): ReactNode {
-  return <TabScreen title="Settings" summary="" />;
+  return <SettingsScreen />;
 }
