@@ -1,4 +1,9 @@
-import type { Show } from '@/lib/shows/schema';
+import {
+  formatLocalDate,
+  formatLocalTime,
+  getLocalDate,
+  type ShowTime,
+} from '@/lib/shows/localTime';
 
 import type { Recording } from './types';
 
@@ -8,12 +13,13 @@ export function formatFileSize(sizeBytes: number): string {
   return kilobytes < 1000 ? `${kilobytes} KB` : `${(sizeBytes / 1e6).toFixed(1)} MB`;
 }
 
-/** The time at which `recording` began, on the clock of the show's venue. */
-export function formatRecordingTime(recording: Recording, show: Show): string {
-  const localMs = Date.parse(recording.createdAt) + show.utcOffsetMinutes * 60_000;
-  return new Date(localMs).toLocaleTimeString('en-US', {
-    timeZone: 'UTC',
-    hour: 'numeric',
-    minute: '2-digit',
-  });
+/** When `recording` began, on the show's clock. The date is added if it is not the show's. */
+export function formatRecordingTime(
+  recording: Pick<Recording, 'createdAt'>,
+  show: ShowTime,
+): string {
+  const time = { performedAt: recording.createdAt, utcOffsetMinutes: show.utcOffsetMinutes };
+  if (formatLocalDate(time) === formatLocalDate(show)) return formatLocalTime(time);
+  const { month, day } = getLocalDate(time);
+  return `${month} ${day}, ${formatLocalTime(time)}`;
 }
