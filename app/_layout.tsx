@@ -6,6 +6,7 @@ import { RootStack } from '@/components/app/RootStack';
 import { JokeDraftRecovery } from '@/components/jokes/JokeDraftRecovery';
 import { RecordingRecovery } from '@/components/recorder/RecordingRecovery';
 import { AppErrorBoundary } from '@/components/settings/AppErrorBoundary';
+import { TimerRecovery } from '@/components/timer/TimerRecovery';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -17,6 +18,7 @@ export default function RootLayout(): ReactNode {
     <AppProviders>
       <AppErrorBoundary>
         <RootStack />
+        <TimerRecovery />
       </AppErrorBoundary>
       <JokeDraftRecovery />
       <RecordingRecovery />

@@ -7,6 +7,7 @@ import { OverlayContext } from '@/contexts/OverlayContext';
 import { PreferencesContext } from '@/contexts/PreferencesContext';
 import { RecorderProvider } from '@/contexts/RecorderContext';
 import { ThemeProvider, useAppColorScheme } from '@/contexts/ThemeContext';
+import { TimerProvider } from '@/contexts/TimerContext';
 import { useStartup } from '@/hooks/useStartup';
 import { createOverlayStore } from '@/lib/overlays/overlayStore';
 
@@ -30,7 +31,9 @@ export function AppProviders({ children }: PropsWithChildren): ReactNode {
             <ThemedStatusBar />
             <OverlayContext value={overlayStore}>
               <DataProvider>
-                <RecorderProvider>{children}</RecorderProvider>
+                <RecorderProvider>
+                  <TimerProvider>{children}</TimerProvider>
+                </RecorderProvider>
               </DataProvider>
             </OverlayContext>
           </ThemeProvider>

@@ -1,7 +1,8 @@
 import { Stack, type NativeStackNavigationOptions } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { OverlayHost } from '@/components/ui/OverlayHost';
+import { ColorSchemeProvider } from '@/contexts/ThemeContext';
 
 const EDITOR_ROUTES = ['jokes/new', 'jokes/[id]', 'shows/new', 'shows/[id]/edit', 'venues/[id]'];
 
@@ -19,15 +20,25 @@ function getScreenOptions(routeName: string): NativeStackNavigationOptions {
   };
 }
 
+function renderScreen(routeName: string, screen: ReactNode): ReactElement {
+  const hostedScreen = (
+    <OverlayHost snackbarOffset={SNACKBAR_OFFSETS[routeName] ?? DEFAULT_SNACKBAR_OFFSET}>
+      {screen}
+    </OverlayHost>
+  );
+  // The timer is black in both color schemes, so its sheets and dialogs are dark.
+  return routeName === 'shows/[id]/timer' ? (
+    <ColorSchemeProvider scheme="dark">{hostedScreen}</ColorSchemeProvider>
+  ) : (
+    hostedScreen
+  );
+}
+
 export function RootStack(): ReactNode {
   return (
     <Stack
       screenOptions={({ route }) => getScreenOptions(route.name)}
-      screenLayout={({ route, children }) => (
-        <OverlayHost snackbarOffset={SNACKBAR_OFFSETS[route.name] ?? DEFAULT_SNACKBAR_OFFSET}>
-          {children}
-        </OverlayHost>
-      )}
+      screenLayout={({ route, children }) => renderScreen(route.name, children)}
     />
   );
 }
