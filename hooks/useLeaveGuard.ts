@@ -47,8 +47,8 @@ export function useDiscardGuard(
       title: 'Discard changes?',
       message: 'What you changed here hasn’t been saved.',
       actions: [
-        { label: 'Keep editing', variant: 'primary' },
         { label: 'Discard', variant: 'danger', onPress: () => onDiscard(leave) },
+        { label: 'Keep editing', variant: 'primary' },
       ],
     }),
   );

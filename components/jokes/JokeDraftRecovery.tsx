@@ -21,14 +21,14 @@ export function JokeDraftRecovery(): null {
       message: `Tightset closed before you saved ${title ? `“${title}”` : 'a bit'}. Your draft is safe.`,
       actions: [
         {
-          label: 'Open draft',
-          variant: 'primary',
-          onPress: () => router.navigate(`/jokes/${draft.jokeId ?? 'new'}`),
-        },
-        {
           label: 'Discard draft',
           variant: 'danger',
           onPress: () => write((transaction) => deleteDraft(transaction, draft.jokeId)),
+        },
+        {
+          label: 'Open draft',
+          variant: 'primary',
+          onPress: () => router.navigate(`/jokes/${draft.jokeId ?? 'new'}`),
         },
       ],
     });

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ReorderableList, type ReorderProps } from '@/components/ui/ReorderableList';
 import { createStylesHook } from '@/hooks/createStylesHook';
 import type { JokeDrag } from '@/hooks/useJokeDrag';
+import { useScrollToAppended } from '@/hooks/useScrollToAppended';
 import type { EntryActions } from '@/hooks/useSetListEntries';
 import { RADIUS, SPACING } from '@/lib/design/scales';
 import type { Joke } from '@/lib/jokes/schema';
@@ -37,6 +38,8 @@ export function EntriesPane({ jokes, rowHeight, actions, drag, bottomInset }: Pr
     () => jokes.map((joke, index) => ({ id: joke.id, joke, number: index + 1 })),
     [jokes],
   );
+
+  useScrollToAppended(listRef, entries);
 
   const renderRow = useCallback(
     ({ joke, number }: Entry, reorderProps: ReorderProps) => (

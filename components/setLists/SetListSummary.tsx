@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, Text, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -32,11 +32,7 @@ export function SetListSummary({ jokes, targetSec, onEditTarget }: Props): React
       <View style={styles.line}>
         <View accessible aria-live="polite" style={styles.estimate}>
           <AppText testID="set-list-total" variant="timeLarge" color={color} {...scaleLimit}>
-            {estimate.isLowerBound && (
-              <AppText variant="bodyBold" color={color} style={styles.prefix} {...scaleLimit}>
-                {'at least '}
-              </AppText>
-            )}
+            {estimate.isLowerBound && <Text style={styles.prefix}>{'at least '}</Text>}
             {formatDuration(estimate.totalSec)}
           </AppText>
           <AppText
@@ -77,9 +73,9 @@ const useStyles = createStylesHook((colors) => ({
     paddingTop: SPACING.sm,
   },
   line: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
-  estimate: { flex: 1 },
-  // A nested line height would replace the total's on iOS and clip the digits.
-  prefix: { lineHeight: TEXT_STYLES.timeLarge.lineHeight },
+  estimate: { flex: 1, minHeight: 66 },
+  // No line height: on iOS a nested one would replace the total's and clip the digits.
+  prefix: { fontSize: TEXT_STYLES.body.fontSize },
   target: {
     backgroundColor: colors.surfaceVariant,
     borderRadius: RADIUS.pill,

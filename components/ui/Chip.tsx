@@ -12,7 +12,7 @@ interface ChipProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
-  /** Shares the width of its row equally with its siblings. */
+  /** Shares the width of its row equally with its siblings, three to a row at most. */
   isStretched?: boolean;
   /** The fill when unselected. Use "surface" on a surfaceVariant background. */
   fill?: 'surfaceVariant' | 'surface';
@@ -99,7 +99,7 @@ const groupStyles = StyleSheet.create({
 
 const useStyles = createStylesHook((colors) => ({
   target: { justifyContent: 'center', maxWidth: '100%', minHeight: SIZE.touchTarget },
-  stretched: { flex: 1 },
+  stretched: { flexBasis: '30%', flexGrow: 1 },
   pressed: { opacity: 0.6 },
   pill: {
     alignItems: 'center',

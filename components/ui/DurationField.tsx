@@ -49,6 +49,7 @@ function DurationUnits({
     <Field label={label} error={totalSec === null ? INVALID_DURATION_MESSAGE : undefined}>
       {hasPresets && (
         <ChipGroup
+          isStretched
           label={`${label} presets`}
           options={PRESETS}
           value={totalSec}

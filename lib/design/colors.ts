@@ -16,7 +16,6 @@ const LIGHT_COLORS = {
   workingContainer: '#FFE7B0',
   working: '#6B4700',
   error: '#C0262B',
-  onError: '#FFFFFF',
   errorContainer: '#FDE7E4',
   inverseSurface: '#2E2633',
   inverseOnSurface: '#F7F0EA',
@@ -45,7 +44,6 @@ const DARK_COLORS: Colors = {
   workingContainer: '#4A3710',
   working: '#FFD98A',
   error: '#FF8A80',
-  onError: '#45100C',
   errorContainer: '#47211F',
   // A light snackbar would glare in a dark room.
   inverseSurface: '#463B4D',

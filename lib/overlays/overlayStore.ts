@@ -10,7 +10,7 @@ export interface DialogAction {
 export interface DialogRequest {
   title: string;
   message?: string;
-  /** Stacked in this order. Each one closes the dialog. */
+  /** Stacked in this order. A double tap can land on the last, so it must be harmless. */
   actions: DialogAction[];
   /** Called when the backdrop or the system's back control closes the dialog, which means cancel. */
   onDismiss?: () => void;
