@@ -37,7 +37,6 @@ export function ShowsScreen(): ReactNode {
         <EmptyState
           illustration="ticket"
           title="No shows logged."
-          message="Log a show to time it, record it and remember what you did there."
           actions={[{ label: 'Log a show', icon: 'plus', onPress: openNewShow }]}
         />
       ) : (
