@@ -1,5 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
 
+export const ORIENTATIONS = {
+  portrait: { width: 390, height: 844 },
+  landscape: { width: 844, height: 390 },
+};
+
 interface Point {
   x: number;
   y: number;

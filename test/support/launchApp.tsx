@@ -31,7 +31,10 @@ export async function launchApp(services: FakeServices = createFakeServices(), i
 export function killApp(services: FakeServices) {
   services.databaseFile.failWrites();
   screen.unmount();
+  // clearAllTimers also rewinds the fake clock.
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now);
   services.lifecycle.removeAllListeners();
   services.keepAwake.activeTags.clear();
   services.databaseFile.allowWrites();
