@@ -1,3 +1,5 @@
+import { useNavigation } from 'expo-router';
+import { CommonActions } from 'expo-router/react-navigation';
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 
 import { useCrashLogging } from '@/hooks/useCrashLogging';
@@ -6,6 +8,7 @@ import { CrashScreen } from './CrashScreen';
 
 interface Props extends PropsWithChildren {
   onError: (error: unknown) => void;
+  onReset: () => void;
 }
 
 interface State {
@@ -23,14 +26,36 @@ class ErrorBoundary extends Component<Props, State> {
     this.props.onError(error);
   }
 
+  reset = (): void => {
+    this.props.onReset();
+    this.setState({ hasFailed: false });
+  };
+
   render(): ReactNode {
     if (!this.state.hasFailed) return this.props.children;
-    return <CrashScreen onContinue={() => this.setState({ hasFailed: false })} />;
+    return <CrashScreen onContinue={this.reset} />;
   }
 }
 
 /** Replaces a navigator whose screen has thrown. Continuing mounts a new one, at the first tab. */
 export function AppErrorBoundary({ children }: PropsWithChildren): ReactNode {
   const logError = useCrashLogging();
-  return <ErrorBoundary onError={logError}>{children}</ErrorBoundary>;
+  const navigation = useNavigation();
+
+  // A navigator that failed in its first render leaves its state behind, and would fail again.
+  // The route keeps its key, so that the providers, and a running recording, stay mounted.
+  function clearNavigationState(): void {
+    navigation.dispatch((state) =>
+      CommonActions.reset({
+        ...state,
+        routes: state.routes.map(({ key, name }) => ({ key, name })),
+      }),
+    );
+  }
+
+  return (
+    <ErrorBoundary onError={logError} onReset={clearNavigationState}>
+      {children}
+    </ErrorBoundary>
+  );
 }

@@ -24,7 +24,7 @@ export function BackupCard(): ReactNode {
       <ActionRow
         icon="tray-arrow-down"
         label="Restore"
-        description="Adds from a file, deletes nothing"
+        description="Merge in a backup file"
         progressText={activeTask === 'check' ? 'Checking the file…' : undefined}
         onPress={chooseBackup}
       />

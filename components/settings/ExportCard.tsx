@@ -37,10 +37,7 @@ export function ExportCard(): ReactNode {
 
   const labelHeight = TEXT_STYLES.smallBold.lineHeight * fontScale + SPACING.sm;
   return (
-    <SettingsCard
-      title="Export by e-mail"
-      description="Every joke as a spreadsheet, and every set list as text."
-    >
+    <SettingsCard title="Export by e-mail" description="Jokes as a spreadsheet, set lists as text.">
       <CardSection>
         {/* In landscape the keyboard leaves room for one row, so Send goes beside the field. */}
         <View style={[styles.form, isWide && styles.wideForm]}>

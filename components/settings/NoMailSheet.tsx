@@ -9,9 +9,7 @@ import type { MailFallback } from '@/hooks/useMail';
 export function NoMailSheet({ files, shareFile, close }: MailFallback): ReactNode {
   return (
     <Sheet title="No mail app set up on this device." onClose={close}>
-      <AppText color="onSurfaceVariant">
-        Share with another app instead, or save to your files.
-      </AppText>
+      <AppText color="onSurfaceVariant">Save or share with another app instead.</AppText>
       {files.map((file) => (
         <Button
           key={file.name}

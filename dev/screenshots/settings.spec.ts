@@ -98,6 +98,7 @@ test('crash', async ({ page }) => {
   await captureWithText(page, 'Something went wrong', 'crash');
 
   await page.goto('/settings');
-  await page.getByText('E-mail the crash log').scrollIntoViewIfNeeded();
+  await page.getByText('E-mail the crash log').waitFor();
+  await page.getByText('There is no account').scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-crash-log');
 });
