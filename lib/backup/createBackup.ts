@@ -4,14 +4,14 @@ import type { DataStore } from '@/lib/store/dataStore';
 
 import { BackupError } from './errors';
 import { BACKUP_FORMAT, BACKUP_VERSION, MAX_BACKUP_BYTES } from './format';
-import { readEntriesByShowId } from './repository';
+import { readJokesByShowId } from './repository';
 import type { Backup } from './schema';
 import { validateBackup } from './validateBackup';
 
 /** Passes the data through the validation of Restore, which also drops each sortIndex. */
 export function createBackup(store: DataStore, nowMs: number): Backup {
   const { jokes, setLists, venues, shows } = store.getState();
-  const entriesByShowId = readEntriesByShowId(store.reader);
+  const jokesByShowId = readJokesByShowId(store.reader);
   return validateBackup({
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
@@ -19,7 +19,12 @@ export function createBackup(store: DataStore, nowMs: number): Backup {
     jokes: jokes.rows,
     setLists: setLists.rows,
     venues: venues.rows,
-    shows: shows.rows.map((show) => ({ ...show, entries: entriesByShowId.get(show.id) ?? [] })),
+    shows: shows.rows.map((show) => ({
+      ...show,
+      jokeIds: [],
+      deletedJokes: [],
+      ...jokesByShowId.get(show.id),
+    })),
   });
 }
 

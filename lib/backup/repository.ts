@@ -1,22 +1,27 @@
 import { SORT_INDEX_STEP, type SortedTable } from '@/lib/database/sortOrder';
 import type { Transaction } from '@/lib/database/transaction';
 import type { Database } from '@/lib/services/database';
-import type { ShowEntry } from '@/lib/shows/schema';
 import type { Venue } from '@/lib/venues/schema';
 
 import type { BackupJoke, BackupSetList, BackupShow } from './schema';
 
-/** The result of readShowEntries for every show that has entries, in one query. */
-export function readEntriesByShowId(database: Pick<Database, 'getAll'>): Map<string, ShowEntry[]> {
-  const rows = database.getAll<{ showId: string; entries: string }>(
-    `SELECT showId, json_group_array(json_object(
-              'jokeId', jokeId,
-              'title', coalesce(joke.title, showEntry.title),
-              'durationSec', coalesce(joke.durationSec, showEntry.durationSec)
-            ) ORDER BY position) AS entries
-     FROM showEntry LEFT JOIN joke ON joke.id = jokeId GROUP BY showId`,
+type ShowJokes = Pick<BackupShow, 'jokeIds' | 'deletedJokes'>;
+
+/** Reads the entries of every show that has any, in one query. */
+export function readJokesByShowId(database: Pick<Database, 'getAll'>): Map<string, ShowJokes> {
+  const rows = database.getAll<{ showId: string; jokeIds: string; deletedJokes: string }>(
+    `SELECT showId,
+            json_group_array(jokeId ORDER BY position) AS jokeIds,
+            json_group_array(json_object('id', jokeId, 'title', title, 'durationSec', durationSec))
+              FILTER (WHERE jokeId NOT IN (SELECT id FROM joke)) AS deletedJokes
+     FROM showEntry GROUP BY showId`,
   );
-  return new Map(rows.map((row) => [row.showId, JSON.parse(row.entries)]));
+  return new Map(
+    rows.map(({ showId, jokeIds, deletedJokes }) => [
+      showId,
+      { jokeIds: JSON.parse(jokeIds), deletedJokes: JSON.parse(deletedJokes) },
+    ]),
+  );
 }
 
 /** Writes `columns` of `rows` in one statement. An existing row is updated, so nothing cascades. */
@@ -26,10 +31,12 @@ function upsertRows<Row>(
   columns: (keyof Row & string)[],
   rows: readonly Row[],
 ): void {
+  // With jsonb each row is parsed once instead of once per column.
   // "WHERE true" is required by SQLite's grammar between a SELECT and ON CONFLICT.
   transaction.run(
-    `INSERT INTO ${table} (${columns.join()})
-     SELECT ${columns.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?) WHERE true
+    `WITH source AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+     INSERT INTO ${table} (${columns.join()})
+     SELECT ${columns.map((_, index) => `value ->> ${index}`).join()} FROM source WHERE true
      ON CONFLICT DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join()}`,
     [JSON.stringify(rows.map((row) => columns.map((column) => row[column])))],
   );
@@ -113,6 +120,33 @@ export function writeSetLists(
   upsertRows(transaction, 'setListEntry', ['id', 'setListId', 'jokeId', 'position'], entries);
 }
 
+function insertShowEntries(transaction: Transaction, shows: BackupShow[]): void {
+  // CROSS JOIN fixes the join order, so that each joke is looked up by its primary key.
+  transaction.run(
+    `INSERT INTO showEntry (showId, jokeId, position, title, durationSec)
+     SELECT show.key, joke.id, entry.key, joke.title, joke.durationSec
+     FROM json_each(?) AS show, json_each(show.value) AS entry
+     CROSS JOIN joke ON joke.id = entry.value`,
+    [JSON.stringify(Object.fromEntries(shows.map((show) => [show.id, show.jokeIds])))],
+  );
+  const deletedEntries = shows.flatMap(({ id: showId, jokeIds, deletedJokes }) =>
+    deletedJokes
+      .map(({ id, ...fields }) => ({
+        showId,
+        jokeId: id,
+        position: jokeIds.indexOf(id),
+        ...fields,
+      }))
+      .filter((entry) => entry.position >= 0),
+  );
+  upsertRows(
+    transaction,
+    'showEntry',
+    ['showId', 'jokeId', 'position', 'title', 'durationSec'],
+    deletedEntries,
+  );
+}
+
 export function writeShows(
   transaction: Transaction,
   shows: BackupShow[],
@@ -136,12 +170,5 @@ export function writeShows(
     orderedIds,
   );
   deleteEntries(transaction, 'show', shows);
-  upsertRows(
-    transaction,
-    'showEntry',
-    ['showId', 'jokeId', 'position', 'title', 'durationSec'],
-    shows.flatMap(({ id: showId, entries }) =>
-      entries.map((entry, position) => ({ showId, position, ...entry })),
-    ),
-  );
+  insertShowEntries(transaction, shows);
 }

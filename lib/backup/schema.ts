@@ -13,13 +13,15 @@ const idSchema = z.string().regex(/^[\w-]{1,64}$/);
 /** One fixed form, so that text order is time order. */
 const timestampSchema = z.iso.datetime({ precision: 3 });
 
+/** validateBackup checks that each one is the id of a joke. */
+const jokeIdsSchema = z.array(z.string());
+
 const recordShape = { id: idSchema, createdAt: timestampSchema, updatedAt: timestampSchema };
 
-const showEntrySchema = z.object({
-  jokeId: idSchema,
-  title: jokeFieldsSchema.shape.title,
-  durationSec: jokeFieldsSchema.shape.durationSec,
-});
+/** What a past show remembers of a joke that no longer exists. */
+const deletedJokeSchema = jokeFieldsSchema
+  .pick({ title: true, durationSec: true })
+  .extend({ id: idSchema });
 
 /** Each array is in the user's order. docs/data-formats.md describes the file. */
 export const backupSchema = z.object({
@@ -27,13 +29,14 @@ export const backupSchema = z.object({
   version: z.literal(BACKUP_VERSION),
   createdAt: timestampSchema,
   jokes: z.array(jokeFieldsSchema.extend(recordShape)),
-  setLists: z.array(setListFieldsSchema.extend({ ...recordShape, jokeIds: z.array(idSchema) })),
+  setLists: z.array(setListFieldsSchema.extend({ ...recordShape, jokeIds: jokeIdsSchema })),
   venues: z.array(venueFieldsSchema.extend(recordShape)),
   shows: z.array(
     showFieldsSchema.extend({
       ...recordShape,
       isSetListDeleted: z.boolean(),
-      entries: z.array(showEntrySchema),
+      jokeIds: jokeIdsSchema,
+      deletedJokes: z.array(deletedJokeSchema),
     }),
   ),
 });

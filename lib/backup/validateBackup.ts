@@ -19,8 +19,18 @@ function createSchemaError([key, index, field]: PropertyKey[]): BackupError {
   return createRecordError(section, index, fault);
 }
 
-function hasDuplicates(ids: string[]): boolean {
-  return new Set(ids).size < ids.length;
+function checkJokeIds(
+  section: Section,
+  index: number,
+  jokeIds: string[],
+  isKnownId: (id: string) => boolean,
+): void {
+  if (!jokeIds.every(isKnownId)) {
+    throw createRecordError(section, index, 'uses a joke that isn’t in the file');
+  }
+  if (new Set(jokeIds).size < jokeIds.length) {
+    throw createRecordError(section, index, 'has the same joke twice');
+  }
 }
 
 /** Returns the ids of `section`, and throws if one repeats. */
@@ -40,15 +50,9 @@ function checkReferences(backup: Backup): void {
   collectIds(backup, 'shows');
 
   backup.setLists.forEach((setList, index) => {
-    if (!setList.jokeIds.every((id) => jokeIds.has(id))) {
-      throw createRecordError('setLists', index, 'uses a joke that isn’t in the file');
-    }
-    if (hasDuplicates(setList.jokeIds)) {
-      throw createRecordError('setLists', index, 'has the same joke twice');
-    }
+    checkJokeIds('setLists', index, setList.jokeIds, (id) => jokeIds.has(id));
   });
 
-  // The entries of a show may name jokes that have been deleted since.
   backup.shows.forEach((show, index) => {
     if (!venueIds.has(show.venueId)) {
       throw createRecordError('shows', index, 'uses a venue that isn’t in the file');
@@ -59,9 +63,12 @@ function checkReferences(backup: Backup): void {
     if (show.setListId !== null && show.isSetListDeleted) {
       throw createRecordError('shows', index, 'uses a set list that it marks as deleted');
     }
-    if (hasDuplicates(show.entries.map((entry) => entry.jokeId))) {
-      throw createRecordError('shows', index, 'has the same joke twice');
-    }
+    checkJokeIds(
+      'shows',
+      index,
+      show.jokeIds,
+      (id) => jokeIds.has(id) || show.deletedJokes.some((joke) => joke.id === id),
+    );
   });
 }
 
