@@ -39,21 +39,21 @@ interface Options {
   onDrop: (joke: Joke, index: number) => void;
 }
 
-export interface JokeDrag<Row> {
+export interface JokeDrag {
   handlers: DragHandlers;
   /** A store, so that a pointer move renders the overlay and nothing else. */
   previewStore: StoreApi<DragPreview | null>;
   paneRef: RefObject<View | null>;
-  listRef: RefObject<FlatList<Row> | null>;
+  listRef: RefObject<FlatList<Joke> | null>;
   setScrollOffset(offset: number): void;
 }
 
 /** Tracks a drag from the Available pane into the set list pane. */
-export function useJokeDrag<Row>({ rowHeight, rowCount, onDrop }: Options): JokeDrag<Row> {
+export function useJokeDrag({ rowHeight, rowCount, onDrop }: Options): JokeDrag {
   const { haptics } = useServices();
   const [previewStore] = useState(() => createStore<DragPreview | null>(() => null));
   const paneRef = useRef<View>(null);
-  const listRef = useRef<FlatList<Row>>(null);
+  const listRef = useRef<FlatList<Joke>>(null);
   const frame = useRef<Rectangle>({ x: 0, y: 0, width: 0, height: 0 });
   const scrollOffset = useRef(0);
   const interval = useRef<ReturnType<typeof setInterval>>(undefined);

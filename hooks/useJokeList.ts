@@ -17,7 +17,7 @@ interface JokeList {
 export function useJokeList(): JokeList {
   const store = useDataStore();
   const jokes = useData((data) => data.jokes.rows);
-  const queryState = useJokeQuery();
+  const queryState = useJokeQuery(jokes);
   const { query } = queryState;
 
   const revealJoke = useStableCallback((joke: Joke) => {

@@ -7,7 +7,7 @@ import { useReorder } from '@/hooks/useReorder';
 import { useScrollReset } from '@/hooks/useScrollReset';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { Joke } from '@/lib/jokes/schema';
-import { describeEmptyResult, type JokeQuery } from '@/lib/jokes/search';
+import { describeEmptyResult, getQueryKey, type JokeQuery } from '@/lib/jokes/search';
 
 import { getJokeRowHeight, JokeRow } from './JokeRow';
 
@@ -22,7 +22,7 @@ interface Props {
 export const JokeList = memo(function JokeList({ jokes, visibleJokes, query }: Props): ReactNode {
   const { fontScale } = useWindowLayout();
   const moveJoke = useReorder('joke', jokes, visibleJokes);
-  const listRef = useScrollReset(jokes, query);
+  const listRef = useScrollReset(jokes);
   const renderRow = useCallback(
     (joke: Joke, reorderProps: ReorderProps) => (
       <JokeRow joke={joke} term={query.term} {...reorderProps} />
@@ -40,6 +40,7 @@ export const JokeList = memo(function JokeList({ jokes, visibleJokes, query }: P
   }
   return (
     <ReorderableList
+      key={getQueryKey(query)}
       rows={visibleJokes}
       rowHeight={getJokeRowHeight(fontScale, query.term !== '')}
       renderRow={renderRow}

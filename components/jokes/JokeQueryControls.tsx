@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipGroup } from '@/components/ui/Chip';
@@ -19,7 +19,10 @@ interface Props {
 }
 
 /** The search field and the status filter, on one line where they fit. */
-export function JokeQueryControls({ state, chipFill }: Props): ReactNode {
+export const JokeQueryControls = memo(function JokeQueryControls({
+  state,
+  chipFill,
+}: Props): ReactNode {
   return (
     <View style={styles.controls}>
       <SearchField
@@ -37,7 +40,7 @@ export function JokeQueryControls({ state, chipFill }: Props): ReactNode {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   controls: {

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,7 +16,7 @@ import { useJokeQuery } from '@/hooks/useJokeQuery';
 import { useScrollReset } from '@/hooks/useScrollReset';
 import { RADIUS, SPACING } from '@/lib/design/scales';
 import type { Joke } from '@/lib/jokes/schema';
-import { describeEmptyResult, filterJokes } from '@/lib/jokes/search';
+import { describeEmptyResult, filterJokes, getQueryKey } from '@/lib/jokes/search';
 
 import { AvailableRow } from './AvailableRow';
 
@@ -42,9 +42,9 @@ export function AvailablePane({
 }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const queryState = useJokeQuery();
+  const queryState = useJokeQuery(allJokes);
   const { query } = queryState;
-  const listRef = useScrollReset(allJokes, query);
+  const listRef = useScrollReset(allJokes);
   const [peekedJokeId, setPeekedJokeId] = useState<string | null>(null);
   const [menuJoke, setMenuJoke] = useState<Joke | null>(null);
 
@@ -53,6 +53,21 @@ export function AvailablePane({
     const placedIds = new Set(placedJokeIds);
     return matchingJokes.filter((joke) => !placedIds.has(joke.id));
   }, [matchingJokes, placedJokeIds]);
+
+  const renderItem = useCallback(
+    ({ item }: { item: Joke }) => (
+      <AvailableRow
+        joke={item}
+        term={query.term}
+        height={rowHeight}
+        dragHandlers={dragHandlers}
+        onAdd={onAdd}
+        onPeek={setPeekedJokeId}
+        onOpenMenu={setMenuJoke}
+      />
+    ),
+    [query.term, rowHeight, dragHandlers, onAdd],
+  );
 
   function describeEmptyPane(): string {
     if (allJokes.length === 0) return 'No jokes yet. Add your first bit.';
@@ -81,19 +96,10 @@ export function AvailablePane({
         </ScrollView>
       ) : (
         <FlatList
+          key={getQueryKey(query)}
           ref={listRef}
           data={jokes}
-          renderItem={({ item }) => (
-            <AvailableRow
-              joke={item}
-              term={query.term}
-              height={rowHeight}
-              dragHandlers={dragHandlers}
-              onAdd={onAdd}
-              onPeek={setPeekedJokeId}
-              onOpenMenu={setMenuJoke}
-            />
-          )}
+          renderItem={renderItem}
           {...getFixedRowProps(rowHeight, insets.bottom + SPACING.md)}
         />
       )}

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { JokePeek } from '@/components/jokes/JokePeek';
@@ -13,19 +13,13 @@ import type { Joke } from '@/lib/jokes/schema';
 
 import { EntryRow } from './EntryRow';
 
-export interface Entry {
-  id: string;
-  joke: Joke;
-  number: number;
-}
-
-const getTitle = (entry: Entry): string => entry.joke.title;
+const getTitle = (joke: Joke): string => joke.title;
 
 interface Props {
   jokes: readonly Joke[];
   rowHeight: number;
   actions: EntryActions;
-  drag: JokeDrag<Entry>;
+  drag: JokeDrag;
   bottomInset: number;
 }
 
@@ -34,15 +28,10 @@ export function EntriesPane({ jokes, rowHeight, actions, drag, bottomInset }: Pr
   const styles = useStyles();
   const { paneRef, listRef, setScrollOffset } = drag;
   const [peekedJokeId, setPeekedJokeId] = useState<string | null>(null);
-  const entries = useMemo(
-    () => jokes.map((joke, index) => ({ id: joke.id, joke, number: index + 1 })),
-    [jokes],
-  );
-
-  useScrollToAppended(listRef, entries);
+  useScrollToAppended(listRef, jokes);
 
   const renderRow = useCallback(
-    ({ joke, number }: Entry, reorderProps: ReorderProps) => (
+    (joke: Joke, reorderProps: ReorderProps, number?: number) => (
       <EntryRow
         joke={joke}
         number={number}
@@ -62,7 +51,8 @@ export function EntriesPane({ jokes, rowHeight, actions, drag, bottomInset }: Pr
   return (
     <View ref={paneRef} collapsable={false} testID="set-list-pane" style={styles.pane}>
       <ReorderableList
-        rows={entries}
+        isNumbered
+        rows={jokes}
         rowHeight={rowHeight}
         renderRow={renderRow}
         getLabel={getTitle}
@@ -71,7 +61,7 @@ export function EntriesPane({ jokes, rowHeight, actions, drag, bottomInset }: Pr
         listRef={listRef}
         onScrollOffsetChange={setScrollOffset}
       />
-      {entries.length === 0 && (
+      {jokes.length === 0 && (
         <View style={styles.placeholder}>
           <AppText variant="title" isCentered>
             Drag bits here

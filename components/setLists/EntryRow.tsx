@@ -15,7 +15,7 @@ const REMOVE_THRESHOLD = 72;
 
 interface Props extends ReorderProps {
   joke: Joke;
-  number: number;
+  number: number | undefined;
   onPeek: (jokeId: string) => void;
   onRemove: (joke: Joke) => void;
 }

@@ -20,7 +20,7 @@ import type { SetList } from '@/lib/setLists/schema';
 
 import { AvailablePane } from './AvailablePane';
 import { DragOverlay } from './DragOverlay';
-import { EntriesPane, type Entry } from './EntriesPane';
+import { EntriesPane } from './EntriesPane';
 import { SetListHeader } from './SetListHeader';
 import { SetListSummary } from './SetListSummary';
 
@@ -51,7 +51,7 @@ export function SetListEditor({ setList }: { setList: SetList }): ReactNode {
   const jokes = useSetListJokes(setList);
   const actions = useSetListEntries(setList.id);
   const rowHeight = getCompactRowHeight(fontScale);
-  const drag = useJokeDrag<Entry>({ rowHeight, rowCount: jokes.length, onDrop: actions.place });
+  const drag = useJokeDrag({ rowHeight, rowCount: jokes.length, onDrop: actions.place });
   const [isAvailableLarger, setIsAvailableLarger] = useState(jokes.length < SHORT_SET_JOKE_COUNT);
   const [isEditingTarget, setIsEditingTarget] = useState(false);
 

@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 
@@ -7,10 +7,11 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { SIZE, SPACING } from '@/lib/design/scales';
 
-import { DragHandle } from './DragHandle';
-import { MenuSheet } from './MenuSheet';
-import type { RowCardProps } from './RowCard';
 import { getFixedRowProps } from './fixedRows';
+import { MenuSheet } from './MenuSheet';
+import { ReorderableCell, type RenderRow } from './ReorderableCell';
+
+export type { ReorderProps } from './ReorderableCell';
 
 /** The library commits a drop when this spring ends. Underdamped and clamped, it ends in about 0.1 s. */
 const DROP_SPRING = { stiffness: 500, damping: 24, mass: 0.5, overshootClamping: true };
@@ -18,19 +19,17 @@ const DROP_SPRING = { stiffness: 500, damping: 24, mass: 0.5, overshootClamping:
 /** Only the column of handles starts a drag, which leaves scrolling and iOS's back swipe alone. */
 const HANDLE_COLUMN = { right: -SPACING.gutter, width: SIZE.touchTarget };
 
-/** Spread these onto the row's RowCard. */
-export type ReorderProps = Pick<RowCardProps, 'trailing' | 'isLifted' | 'onLongPress' | 'style'>;
-
 interface Props<Row> {
   rows: readonly Row[];
   /** The height of every row, including the gap below it. */
   rowHeight: number;
   /** Must keep its identity between renders, as must `getLabel`, or every row renders again. */
-  renderRow: (row: Row, reorderProps: ReorderProps) => ReactNode;
+  renderRow: RenderRow<Row>;
   getLabel: (row: Row) => string;
   /** Must update `rows` synchronously. If it leaves them unchanged, the row returns. */
   onMove: (fromIndex: number, toIndex: number) => void;
   bottomPadding: number;
+  isNumbered?: boolean;
   listRef?: Ref<FlatList<Row>>;
   onScrollOffsetChange?: (offset: number) => void;
   testID?: string;
@@ -44,6 +43,7 @@ export function ReorderableList<Row extends { id: string }>({
   getLabel,
   onMove,
   bottomPadding,
+  isNumbered,
   listRef,
   ...listProps
 }: Props<Row>): ReactNode {
@@ -56,32 +56,26 @@ export function ReorderableList<Row extends { id: string }>({
     if (fromIndex >= 0 && toIndex !== fromIndex) onMove(fromIndex, toIndex);
   });
 
+  const openMenu = useStableCallback((row: Row) => {
+    haptics.play('impact');
+    setMenuRow(row);
+  });
+
   const renderItem = useCallback(
-    ({ item, drag, isActive }: RenderItemParams<Row>) => (
-      <View style={[styles.cell, { height: rowHeight }]}>
-        {renderRow(item, {
-          style: styles.fill,
-          isLifted: isActive,
-          onLongPress: () => {
-            haptics.play('impact');
-            setMenuRow(item);
-          },
-          trailing: (
-            <DragHandle
-              accessible
-              aria-label={`Reorder ${getLabel(item)}`}
-              accessibilityActions={MOVE_ACTIONS}
-              onAccessibilityAction={({ nativeEvent }) =>
-                moveRow(item, nativeEvent.actionName === 'moveUp' ? -1 : 1)
-              }
-              onStartShouldSetResponder={() => true}
-              onResponderGrant={drag}
-            />
-          ),
-        })}
-      </View>
+    ({ item, drag, isActive, getIndex }: RenderItemParams<Row>) => (
+      <ReorderableCell
+        row={item}
+        number={isNumbered ? (getIndex() ?? 0) + 1 : undefined}
+        label={getLabel(item)}
+        height={rowHeight}
+        isLifted={isActive}
+        renderRow={renderRow}
+        onDragStart={drag}
+        onMoveBy={moveRow}
+        onOpenMenu={openMenu}
+      />
     ),
-    [rowHeight, renderRow, getLabel, moveRow, haptics],
+    [isNumbered, rowHeight, renderRow, getLabel, moveRow, openMenu],
   );
 
   const fixedRowProps = useMemo(
@@ -95,6 +89,7 @@ export function ReorderableList<Row extends { id: string }>({
         ref={listRef}
         data={rows as Row[]}
         renderItem={renderItem}
+        extraData={isNumbered && rows}
         containerStyle={styles.fill}
         activationDistance={1}
         dragHitSlop={HANDLE_COLUMN}
@@ -127,12 +122,6 @@ export function ReorderableList<Row extends { id: string }>({
   );
 }
 
-const MOVE_ACTIONS = [
-  { name: 'moveUp', label: 'Move up' },
-  { name: 'moveDown', label: 'Move down' },
-];
-
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  cell: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.xs },
 });

@@ -12,16 +12,20 @@ type FixedRowProps = Pick<
   | 'keyboardDismissMode'
   | 'keyboardShouldPersistTaps'
   | 'contentContainerStyle'
-> & { keyExtractor: (row: { id: string }) => string };
+> & { keyExtractor: (row: { id: string }) => string; strictMode: boolean };
+
+const getId = (row: { id: string }): string => row.id;
 
 /** FlatList props for rows of one height, whose cost then does not depend on the row count. */
 export function getFixedRowProps(rowHeight: number, bottomPadding: number): FixedRowProps {
   return {
-    keyExtractor: (row) => row.id,
+    keyExtractor: getId,
     getItemLayout: (_, index) => ({ index, length: rowHeight, offset: rowHeight * index }),
     initialNumToRender: Math.ceil(INITIAL_CONTENT_HEIGHT / rowHeight),
     maxToRenderPerBatch: 6,
-    windowSize: 5,
+    windowSize: 3,
+    // Without this, FlatList renders every mounted cell again whenever it renders.
+    strictMode: true,
     keyboardDismissMode: 'on-drag',
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: { paddingBottom: bottomPadding },

@@ -41,6 +41,11 @@ function getFoldedText(joke: Joke): string {
   return folded;
 }
 
+/** Caches the folded text of `jokes`, so that the next `filterJokes` only scans it. */
+export function prepareSearch(jokes: readonly Joke[]): void {
+  jokes.forEach(getFoldedText);
+}
+
 export function filterJokes(jokes: readonly Joke[], { term, status }: JokeQuery): readonly Joke[] {
   const jokesWithStatus = status === 'all' ? jokes : jokes.filter((joke) => joke.status === status);
   const foldedTerm = foldText(term);
@@ -78,4 +83,9 @@ export function getExcerpt(notes: string, term: string): string | null {
 export function describeEmptyResult({ term, status }: JokeQuery): string {
   if (term !== '') return `No bits match '${term}'`;
   return status === 'solid' ? 'No solid bits yet.' : 'No working bits.';
+}
+
+/** A list keyed by this starts again for each query: at its top, and with one screenful of rows. */
+export function getQueryKey({ term, status }: JokeQuery): string {
+  return `${status}:${term}`;
 }
