@@ -10,6 +10,7 @@ import type { Changes } from '@/lib/backup/changes';
 import { RECORD_LABELS, SECTIONS, type Section } from '@/lib/backup/format';
 import { SPACING } from '@/lib/design/scales';
 import { formatNumber, joinDetails } from '@/lib/format/text';
+import { createShowTime, formatLocalDate } from '@/lib/shows/localTime';
 
 const SECTION_ICONS: Record<Section, IconName> = {
   jokes: 'lightbulb-on-outline',
@@ -54,11 +55,7 @@ interface Props extends PendingRestore {
 
 /** Shows what a restore will add and update, before anything is written. */
 export function RestoreSheet({ backup, plan, isRestoring, onConfirm, onCancel }: Props): ReactNode {
-  const date = new Date(backup.createdAt).toLocaleDateString('en-US', {
-    year: 'numeric',
-    month: 'short',
-    day: 'numeric',
-  });
+  const date = formatLocalDate(createShowTime(new Date(backup.createdAt)));
   return (
     <Sheet
       title="Restore this backup?"

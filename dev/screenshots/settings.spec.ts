@@ -1,24 +1,9 @@
 import { test, type Page } from '@playwright/test';
 
+import { chooseBackup, crashSettings, press, sendExport } from '@/test/e2e/settingsActions';
 import { BACKUP_V1_TEXT, editBackup } from '@/test/support/backupFixture';
 
 import { captureScreen } from './capture';
-
-function press(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-async function sendExport(page: Page, address: string): Promise<void> {
-  await page.getByLabel('E-mail address').fill(address);
-  await press(page, 'Send');
-}
-
-async function chooseBackup(page: Page, text: string): Promise<void> {
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Restore');
-  const file = { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) };
-  await (await chooser).setFiles(file);
-}
 
 async function captureWithText(page: Page, text: string, name: string): Promise<void> {
   await page.getByText(text).waitFor();
@@ -92,9 +77,7 @@ test('crash', async ({ page }) => {
   await page.goto('/settings');
   await page.getByRole('switch', { name: 'Keep crash reports' }).click();
   await page.getByText('No crashes so far').waitFor();
-  // The restore sheet formats a date while it renders.
-  await page.evaluate('Date.prototype.toLocaleDateString = null');
-  await chooseBackup(page, BACKUP_V1_TEXT);
+  await crashSettings(page);
   await captureWithText(page, 'Something went wrong', 'crash');
 
   await page.goto('/settings');

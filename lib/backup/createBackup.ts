@@ -28,7 +28,7 @@ export function createBackup(store: DataStore, nowMs: number): Backup {
   });
 }
 
-function formatLocalDate(date: Date): string {
+function formatFileDate(date: Date): string {
   return [date.getFullYear(), date.getMonth() + 1, date.getDate()].map(padTwoDigits).join('-');
 }
 
@@ -37,7 +37,7 @@ export function createBackupFile(store: DataStore, nowMs: number): TextFile {
   const text = JSON.stringify(createBackup(store, nowMs));
   if (new TextEncoder().encode(text).length > MAX_BACKUP_BYTES) throw new BackupError('tooLarge');
   return {
-    name: `${BACKUP_FORMAT}-${formatLocalDate(new Date(nowMs))}.json`,
+    name: `${BACKUP_FORMAT}-${formatFileDate(new Date(nowMs))}.json`,
     mimeType: 'application/json',
     text,
   };

@@ -4,26 +4,12 @@ import { readFile } from 'node:fs/promises';
 
 import { BACKUP_V1_TEXT } from '@/test/support/backupFixture';
 
-function press(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { chooseBackup, crashSettings, press, sendExport } from './settingsActions';
 
 async function downloadFile(page: Page, name: string | RegExp) {
   const download = page.waitForEvent('download');
   await page.getByRole('link', { name }).click();
   return readFile(await (await download).path(), 'utf8');
-}
-
-async function sendExport(page: Page) {
-  await page.getByLabel('E-mail address').fill('test@example.org');
-  await press(page, 'Send');
-}
-
-async function chooseBackup(page: Page, text: string) {
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Restore');
-  const file = { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) };
-  await (await chooser).setFiles(file);
 }
 
 async function downloadBackup(page: Page) {
@@ -89,9 +75,7 @@ test('a truncated backup is refused with its cause', async ({ page }) => {
 
 test('after a screen has crashed, Continue leads to the jokes', async ({ page }) => {
   await page.goto('/settings');
-  // The restore sheet formats a date while it renders.
-  await page.evaluate('Date.prototype.toLocaleDateString = null');
-  await chooseBackup(page, BACKUP_V1_TEXT);
+  await crashSettings(page);
   await press(page, 'Continue');
   await expect(page.getByRole('heading', { name: 'Jokes' })).toBeVisible();
 });
