@@ -7,8 +7,10 @@ import type { Refusal } from '@/lib/recording/types';
 /** `asking` while the system's prompt is open, and null if nothing is known to prevent recording. */
 export type MicrophoneAccess = Refusal | 'asking' | null;
 
-/** Asks for the microphone on mount, and checks again on each return to the app, as from Settings. */
-export function useMicrophoneAccess(): [MicrophoneAccess, (refusal: Refusal | null) => void] {
+/** Asks for the microphone once it `isNeeded`, and checks again on each return to the app. */
+export function useMicrophoneAccess(
+  isNeeded = true,
+): [MicrophoneAccess, (refusal: Refusal | null) => void] {
   const services = useServices();
   const [access, setAccess] = useState<MicrophoneAccess>(null);
 
@@ -19,11 +21,12 @@ export function useMicrophoneAccess(): [MicrophoneAccess, (refusal: Refusal | nu
       setAccess(await findRefusal(services, { shouldPrompt: true }));
     }
 
+    if (!isNeeded) return;
     void requestAccess();
     return services.lifecycle.subscribe((isActive) => {
       if (isActive) void findRefusal(services, { shouldPrompt: false }).then(setAccess);
     });
-  }, [services]);
+  }, [services, isNeeded]);
 
   return [access, setAccess];
 }

@@ -16,13 +16,10 @@ import { deleteShow } from '@/lib/shows/repository';
 
 import { ShowFormFields } from './ShowFormFields';
 
-/** The editor and the Show Detail under it. */
-const SHOW_SCREEN_COUNT = 2;
-
 export function ShowEditor({ show, venue }: ShowWithVenue): ReactNode {
   const write = useWrite();
   const confirmDelete = useConfirmDelete();
-  const prepareRecordingCleanup = useRecordingCleanup();
+  const deleteRecordingFiles = useRecordingCleanup();
   const recordingCount = useData(
     (data) => data.recordings.rows.filter((row) => row.showId === show.id).length,
   );
@@ -39,12 +36,11 @@ export function ShowEditor({ show, venue }: ShowWithVenue): ReactNode {
   }
 
   function deleteAndLeave(): void {
-    const deleteRecordingFiles = prepareRecordingCleanup(show.id);
     write(
       (transaction) => deleteShow(transaction, show.id),
       () => {
         deleteRecordingFiles();
-        leave(() => router.dismiss(SHOW_SCREEN_COUNT));
+        leave(() => router.dismissTo('/shows'));
       },
     );
   }

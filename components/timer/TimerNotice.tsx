@@ -52,7 +52,7 @@ function useNotice({ status, recording }: TimerSession): Notice | null {
   if (recorderState.status === 'recording' && recorderState.isForegroundOnly)
     return { message: FOREGROUND_ONLY_MESSAGE };
   if (recording.isEnabled && recordAction && ['idle', 'failed'].includes(recorderState.status)) {
-    const reason = recorderState.result && describeSaveResult(recorderState.result).detail;
+    const reason = recording.earlyResult && describeSaveResult(recording.earlyResult).detail;
     return { message: reason ?? 'Not recording.', action: recordAction };
   }
   return hasCheckpointFailed

@@ -20,3 +20,8 @@ jest.mock('react-native/Libraries/Utilities/BackHandler', () => {
   };
   return { __esModule: true, default: BackHandler };
 });
+
+// A warning from React or a library fails the test that caused it, unless that test mocks the console.
+const consoleMessages = [];
+console.error = console.warn = (...args) => void consoleMessages.push(args);
+afterEach(() => expect(consoleMessages.splice(0)).toEqual([]));

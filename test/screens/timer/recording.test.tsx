@@ -78,6 +78,15 @@ test.each([
   expect(getDigits()).toBe('0:03');
 });
 
+test('a recording that stopped for lack of storage is explained after the set', async () => {
+  const services = await startRecordingTimer();
+  await advanceTime(10_200);
+  services.files.freeBytes = 1_000_000;
+  await advanceTime(5000);
+  await stopAndChoose('Save as actual duration');
+  expect(screen.getByText(/^Recording stopped at 0:11/)).toBeOnTheScreen();
+});
+
 test('a timer that is recovered after a kill can record again', async () => {
   const services = await startRecordingTimer();
   await advanceTime(10_200);
