@@ -3,7 +3,9 @@ import { openDatabaseSync } from 'expo-sqlite';
 import type { Database } from '@/lib/services/database';
 
 export function openDeviceDatabase(): Database {
-  const connection = openDatabaseSync('tightset.db');
+  // Android can remount the app in a live process. The cached connection would still hold the
+  // previous mount's temporary tables.
+  const connection = openDatabaseSync('tightset.db', { useNewConnection: true });
   return {
     execute: (script) => connection.execSync(script),
     run: (sql, parameters = []) => void connection.runSync(sql, parameters),
