@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useDataStore } from '@/contexts/DataContext';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { useRecorder } from '@/contexts/RecorderContext';
-import type { DialogAction } from '@/lib/overlays/overlayStore';
+import { createRetryDialog } from '@/lib/overlays/retryDialog';
 import { describeSaveResult } from '@/lib/recording/messages';
 import type { SaveResult } from '@/lib/recording/types';
 
@@ -24,11 +24,11 @@ export function useAnnounceSaveResult(): AnnounceSaveResult {
       if (detail === null) return showSnackbar({ message: title });
 
       const retry = (): void => void recorder.retrySave(result.showId).then(announce);
-      const actions: DialogAction[] =
+      showDialog(
         result.outcome === 'failed'
-          ? [{ label: 'Retry', variant: 'primary', onPress: retry }, { label: 'Not now' }]
-          : [{ label: 'OK', variant: 'primary' }];
-      showDialog({ title, message: detail, actions });
+          ? createRetryDialog(title, detail, retry)
+          : { title, message: detail, actions: [{ label: 'OK', variant: 'primary' }] },
+      );
     },
     [recorder, store, showDialog, showSnackbar],
   );

@@ -14,10 +14,10 @@ import {
 } from '@/lib/backup/restoreBackup';
 import type { Backup } from '@/lib/backup/schema';
 import type { DialogRequest } from '@/lib/overlays/overlayStore';
+import { createRetryDialog, createWriteFailureDialog } from '@/lib/overlays/retryDialog';
 
 import { SHARING_FAILURE_MESSAGE } from './useMail';
-import { createRetryDialog, useTasks, type ShowFailure } from './useTasks';
-import { describeWriteFailure } from './useWrite';
+import { useTasks, type ShowFailure } from './useTasks';
 
 type BackupTask = 'backUp' | 'check' | 'restore';
 
@@ -63,8 +63,7 @@ function describeCheckFailure(error: unknown, retry: () => void): DialogRequest 
 }
 
 function describeRestoreFailure(error: unknown, retry: () => void): DialogRequest {
-  const message = `${describeWriteFailure(error)} Nothing was changed.`;
-  return createRetryDialog('Couldn’t restore the backup', message, retry);
+  return createWriteFailureDialog(error, retry, 'Couldn’t restore the backup');
 }
 
 export function useBackup(showFailure?: ShowFailure): BackupControls {

@@ -4,9 +4,9 @@ import { useCallback, useState } from 'react';
 import { usePreference, usePreferenceStore } from '@/contexts/PreferencesContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { readCrashReports } from '@/lib/crashReports/crashLog';
+import { createWriteFailureDialog } from '@/lib/overlays/retryDialog';
 
-import { createRetryDialog, useTasks } from './useTasks';
-import { describeWriteFailure } from './useWrite';
+import { useTasks } from './useTasks';
 
 export interface CrashReports {
   isEnabled: boolean;
@@ -36,11 +36,6 @@ export function useCrashReports(): CrashReports {
     isEnabled: usePreference('crashReportsOn'),
     reports,
     setEnabled: (isEnabled) =>
-      runTask(
-        'save',
-        () => saveOptIn(isEnabled),
-        (error, retry) =>
-          createRetryDialog('Couldn’t save that', describeWriteFailure(error), retry),
-      ),
+      runTask('save', () => saveOptIn(isEnabled), createWriteFailureDialog),
   };
 }

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { createRetryDialog } from '@/lib/overlays/retryDialog';
 import type { MailMessage, TextFile } from '@/lib/services/sharing';
 
-import { createRetryDialog, useTasks } from './useTasks';
+import { useTasks } from './useTasks';
 
 export const SHARING_FAILURE_MESSAGE =
   'Check that this phone has free storage, then try again. Your material is unchanged.';

@@ -5,13 +5,13 @@ import { useDataStore } from '@/contexts/DataContext';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Joke } from '@/lib/jokes/schema';
-import { placeEntry, removeEntry } from '@/lib/setLists/repository';
+import { upsertEntry, removeEntry } from '@/lib/setLists/repository';
 
 import { useWrite } from './useWrite';
 
 export interface EntryActions {
   /** Adds or moves `joke` to `position`, by default the end. */
-  place(joke: Joke, position?: number): void;
+  upsert(joke: Joke, position?: number): void;
   /** Removes `joke` and offers Undo. */
   remove(joke: Joke): void;
 }
@@ -26,9 +26,9 @@ export function useSetListEntries(setListId: string): EntryActions {
   useFocusEffect(useCallback(() => hideSnackbar, [hideSnackbar]));
 
   return useMemo(() => {
-    function place(joke: Joke, position?: number): void {
+    function upsert(joke: Joke, position?: number): void {
       write(
-        (transaction) => placeEntry(transaction, setListId, joke.id, position),
+        (transaction) => upsertEntry(transaction, setListId, joke.id, position),
         () => haptics.play('impact'),
       );
     }
@@ -41,11 +41,11 @@ export function useSetListEntries(setListId: string): EntryActions {
         () =>
           showSnackbar({
             message: `Removed “${joke.title}”`,
-            action: { label: 'Undo', onPress: () => place(joke, position) },
+            action: { label: 'Undo', onPress: () => upsert(joke, position) },
           }),
       );
     }
 
-    return { place, remove };
+    return { upsert, remove };
   }, [store, haptics, showSnackbar, write, setListId]);
 }

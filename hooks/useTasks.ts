@@ -21,18 +21,6 @@ export interface Tasks<Name> {
   ): void;
 }
 
-export function createRetryDialog(
-  title: string,
-  message: string,
-  retry: () => void,
-): DialogRequest {
-  return {
-    title,
-    message,
-    actions: [{ label: 'Retry', variant: 'primary', onPress: retry }, { label: 'Not now' }],
-  };
-}
-
 export type ShowFailure = (request: DialogRequest) => void;
 
 /** Runs slow operations one at a time. `showFailure` defaults to showing a dialog. */

@@ -64,7 +64,7 @@ export function useTimerSession(show: Show): TimerSession {
     return () => keepAwake.deactivate(KEEP_AWAKE_TAG);
   }, [keepAwake]);
 
-  function finish(): void {
+  function closeTimer(): void {
     guard.leave(() => {
       router.dismissTo(`/shows/${show.id}`);
       timer.reset();
@@ -95,11 +95,11 @@ export function useTimerSession(show: Show): TimerSession {
       if (guard.hasLeft()) return;
       recording.save();
       const { elapsedSec } = timer.state.getState();
-      write((transaction) => setShowActual(transaction, show.id, elapsedSec), finish);
+      write((transaction) => setShowActual(transaction, show.id, elapsedSec), closeTimer);
     },
     discard() {
       recording.save();
-      finish();
+      closeTimer();
     },
   };
 }

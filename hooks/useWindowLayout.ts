@@ -10,7 +10,7 @@ export interface WindowLayout {
   isWide: boolean;
   /** A phone in landscape. */
   isShort: boolean;
-  /** The factor by which text is enlarged, for layouts with a fixed height. */
+  /** The factor by which text is enlarged, at least 1, for layouts with a fixed height. */
   fontScale: number;
 }
 
@@ -19,6 +19,6 @@ export function useWindowLayout(): WindowLayout {
   return {
     isWide: width >= TABLET_WIDTH || width > height,
     isShort: height < SIZE.compactHeight,
-    fontScale: Math.min(fontScale, MAX_FONT_SCALE),
+    fontScale: Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE),
   };
 }

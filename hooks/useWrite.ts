@@ -4,22 +4,8 @@ import { useDataStore } from '@/contexts/DataContext';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { usePreferenceStore } from '@/contexts/PreferencesContext';
 import type { Transaction } from '@/lib/database/transaction';
-import type { DialogRequest } from '@/lib/overlays/overlayStore';
+import { createWriteFailureDialog } from '@/lib/overlays/retryDialog';
 import type { Preferences } from '@/lib/preferences/preferenceStore';
-
-export function describeWriteFailure(error: unknown): string {
-  return /disk is full/i.test(String(error))
-    ? 'This phone is out of storage. Free up some space, then try again.'
-    : 'This phone’s storage didn’t accept the change. Try again.';
-}
-
-function createFailureDialog(error: unknown, retry: () => void): DialogRequest {
-  return {
-    title: 'Couldn’t save that',
-    message: `${describeWriteFailure(error)} Nothing was changed.`,
-    actions: [{ label: 'Retry', variant: 'primary', onPress: retry }, { label: 'Not now' }],
-  };
-}
 
 export type Write = <Result>(
   operation: (transaction: Transaction) => Result,
@@ -37,7 +23,7 @@ export function useWrite(): Write {
       try {
         result = store.write(operation);
       } catch (error) {
-        showDialog(createFailureDialog(error, () => write(operation, onSuccess)));
+        showDialog(createWriteFailureDialog(error, () => write(operation, onSuccess)));
         return;
       }
       onSuccess?.(result);
@@ -59,6 +45,8 @@ export function useSavePreference(): SavePreference {
   return function savePreference(name, value) {
     store
       .save(name, value)
-      .catch((error) => showDialog(createFailureDialog(error, () => savePreference(name, value))));
+      .catch((error) =>
+        showDialog(createWriteFailureDialog(error, () => savePreference(name, value))),
+      );
   };
 }

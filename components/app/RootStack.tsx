@@ -1,5 +1,6 @@
 import { Stack, type NativeStackNavigationOptions } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { ColorSchemeProvider } from '@/contexts/ThemeContext';
@@ -26,6 +27,8 @@ function renderScreen(routeName: string, screen: ReactNode): ReactElement {
       {screen}
     </OverlayHost>
   );
+  // An iOS modal is outside the native view of the root provider, and has insets of its own.
+  if (EDITOR_ROUTES.includes(routeName)) return <SafeAreaProvider>{hostedScreen}</SafeAreaProvider>;
   // The timer is black in both color schemes, so its sheets and dialogs are dark.
   return routeName === 'shows/[id]/timer' ? (
     <ColorSchemeProvider scheme="dark">{hostedScreen}</ColorSchemeProvider>

@@ -16,7 +16,7 @@ export function getCompactRowHeight(fontScale: number): number {
 interface Props extends Omit<RowCardProps, 'label' | 'children'> {
   joke: JokeSummary;
   /** The joke's number in the running order, from 1. */
-  number?: number;
+  rowNumber?: number;
   /** The search term to highlight. */
   term?: string;
   /** Shown after the status, such as the part of the notes that matches `term`. */
@@ -26,7 +26,7 @@ interface Props extends Omit<RowCardProps, 'label' | 'children'> {
 /** A joke in a set list, in the Available pane or in a show. */
 export function CompactJokeRow({
   joke,
-  number,
+  rowNumber,
   term = '',
   excerpt,
   style,
@@ -35,13 +35,13 @@ export function CompactJokeRow({
   const detail = excerpt ?? (joke.durationSec === 0 ? NO_TIME_LABEL : null);
   return (
     <RowCard
-      label={`${number ? `${number}. ` : ''}${describeJoke(joke)}`}
+      label={`${rowNumber ? `${rowNumber}. ` : ''}${describeJoke(joke)}`}
       style={[styles.row, style]}
       {...rowProps}
     >
-      {number !== undefined && (
-        <AppText variant="bodyBold" color="primary" style={styles.number}>
-          {number}
+      {rowNumber !== undefined && (
+        <AppText variant="bodyBold" color="primary" style={styles.rowNumber}>
+          {rowNumber}
         </AppText>
       )}
       <View style={styles.text}>
@@ -62,6 +62,6 @@ export function CompactJokeRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 56 },
-  number: { minWidth: 12 },
+  rowNumber: { minWidth: 12 },
   text: { flex: 1 },
 });

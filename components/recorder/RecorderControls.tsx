@@ -5,11 +5,9 @@ import type { ButtonProps } from '@/components/ui/Button';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { useRecorder } from '@/contexts/RecorderContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { DOUBLE_TAP_MS } from '@/lib/design/timing';
 import { REFUSAL_MESSAGES } from '@/lib/recording/messages';
 import type { RecorderStatus } from '@/lib/recording/recorderTypes';
-
-/** Pause and Stop appear where Start was, so the second tap of a double tap would land on one. */
-const DOUBLE_TAP_MS = 500;
 
 interface Props {
   status: RecorderStatus;

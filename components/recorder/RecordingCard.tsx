@@ -7,13 +7,13 @@ import { Card } from '@/components/ui/Card';
 import { ErrorText } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { useData, useDataStore } from '@/contexts/DataContext';
+import { useData } from '@/contexts/DataContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useConfirmDelete } from '@/hooks/useConfirmDelete';
+import { useRecordingCleanup } from '@/hooks/useRecordingCleanup';
 import { useWrite } from '@/hooks/useWrite';
 import { SPACING } from '@/lib/design/scales';
 import { formatDuration } from '@/lib/format/duration';
-import { deleteDiscardedFiles } from '@/lib/recording/discardedFiles';
 import { formatFileSize, formatRecordingTime } from '@/lib/recording/labels';
 import type { Playback } from '@/lib/recording/playback';
 import { deleteRecording } from '@/lib/recording/repository';
@@ -29,7 +29,7 @@ interface Props {
 
 export function RecordingCard({ recording, playback }: Props): ReactNode {
   const { files } = useServices();
-  const store = useDataStore();
+  const deleteRecordingFiles = useRecordingCleanup();
   const write = useWrite();
   const confirmDelete = useConfirmDelete();
   const show = useData((data) => data.shows.byId.get(recording.showId));
@@ -43,10 +43,7 @@ export function RecordingCard({ recording, playback }: Props): ReactNode {
   function handleDelete(): void {
     playback.release();
     confirmDelete('Delete this recording?', `${length} of audio will be gone for good.`, () =>
-      write(
-        (transaction) => deleteRecording(transaction, recording.id),
-        () => deleteDiscardedFiles(files, store),
-      ),
+      write((transaction) => deleteRecording(transaction, recording.id), deleteRecordingFiles),
     );
   }
 

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,17 +23,18 @@ import { AvailableRow } from './AvailableRow';
 interface Props {
   allJokes: readonly Joke[];
   /** The jokes that are already in the set list. */
-  placedJokeIds: readonly string[];
+  entryJokes: readonly Joke[];
   rowHeight: number;
+  /** An active search or filter keeps its controls regardless. */
   hasControls: boolean;
   dragHandlers: DragHandlers;
   onAdd: (joke: Joke) => void;
   style: StyleProp<ViewStyle>;
 }
 
-export function AvailablePane({
+export const AvailablePane = memo(function AvailablePane({
   allJokes,
-  placedJokeIds,
+  entryJokes,
   rowHeight,
   hasControls,
   dragHandlers,
@@ -50,9 +51,9 @@ export function AvailablePane({
 
   const matchingJokes = useMemo(() => filterJokes(allJokes, query), [allJokes, query]);
   const jokes = useMemo(() => {
-    const placedIds = new Set(placedJokeIds);
-    return matchingJokes.filter((joke) => !placedIds.has(joke.id));
-  }, [matchingJokes, placedJokeIds]);
+    const entryIds = new Set(entryJokes.map((joke) => joke.id));
+    return matchingJokes.filter((joke) => !entryIds.has(joke.id));
+  }, [matchingJokes, entryJokes]);
 
   const renderItem = useCallback(
     ({ item }: { item: Joke }) => (
@@ -79,7 +80,7 @@ export function AvailablePane({
 
   return (
     <View testID="available-pane" style={[styles.pane, style]}>
-      {hasControls && allJokes.length > 0 && (
+      {(hasControls || matchingJokes !== allJokes) && allJokes.length > 0 && (
         <JokeQueryControls state={queryState} chipFill="surface" />
       )}
       {jokes.length === 0 ? (
@@ -113,7 +114,7 @@ export function AvailablePane({
       )}
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   pane: {

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { JokePeek } from '@/components/jokes/JokePeek';
@@ -24,17 +24,23 @@ interface Props {
 }
 
 /** The running order, which is also the drop target. */
-export function EntriesPane({ jokes, rowHeight, actions, drag, bottomInset }: Props): ReactNode {
+export const EntriesPane = memo(function EntriesPane({
+  jokes,
+  rowHeight,
+  actions,
+  drag,
+  bottomInset,
+}: Props): ReactNode {
   const styles = useStyles();
   const { paneRef, listRef, setScrollOffset } = drag;
   const [peekedJokeId, setPeekedJokeId] = useState<string | null>(null);
   useScrollToAppended(listRef, jokes);
 
   const renderRow = useCallback(
-    (joke: Joke, reorderProps: ReorderProps, number?: number) => (
+    (joke: Joke, reorderProps: ReorderProps, rowNumber?: number) => (
       <EntryRow
         joke={joke}
-        number={number}
+        rowNumber={rowNumber}
         onPeek={setPeekedJokeId}
         onRemove={actions.remove}
         {...reorderProps}
@@ -45,7 +51,7 @@ export function EntriesPane({ jokes, rowHeight, actions, drag, bottomInset }: Pr
 
   function moveEntry(fromIndex: number, toIndex: number): void {
     const joke = jokes[fromIndex];
-    if (joke) actions.place(joke, toIndex);
+    if (joke) actions.upsert(joke, toIndex);
   }
 
   return (
@@ -74,7 +80,7 @@ export function EntriesPane({ jokes, rowHeight, actions, drag, bottomInset }: Pr
       <JokePeek jokeId={peekedJokeId} onClose={() => setPeekedJokeId(null)} />
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   pane: { flex: 1, overflow: 'hidden' },

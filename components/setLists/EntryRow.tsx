@@ -15,13 +15,13 @@ const REMOVE_THRESHOLD = 72;
 
 interface Props extends ReorderProps {
   joke: Joke;
-  number: number | undefined;
+  rowNumber: number | undefined;
   onPeek: (jokeId: string) => void;
   onRemove: (joke: Joke) => void;
 }
 
 /** A joke in the set list. A swipe in either direction removes it. */
-export function EntryRow({ joke, number, onPeek, onRemove, ...reorderProps }: Props): ReactNode {
+export function EntryRow({ joke, rowNumber, onPeek, onRemove, ...reorderProps }: Props): ReactNode {
   const styles = useStyles();
   const swipeable = useRef<SwipeableMethods>(null);
 
@@ -52,7 +52,7 @@ export function EntryRow({ joke, number, onPeek, onRemove, ...reorderProps }: Pr
       <CompactJokeRow
         testID="entry-row"
         joke={joke}
-        number={number}
+        rowNumber={rowNumber}
         onPress={() => onPeek(joke.id)}
         actions={[{ label: 'Remove from set list', onPress: () => onRemove(joke) }]}
         {...reorderProps}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,7 +25,7 @@ import { SetListHeader } from './SetListHeader';
 import { SetListSummary } from './SetListSummary';
 
 /** In a lower window the smaller pane has room for rows or for the search controls, not both. */
-const ROOMY_WINDOW_HEIGHT = 760;
+const MIN_TALL_WINDOW_HEIGHT = 760;
 
 /** A set list with fewer jokes opens with Available as the larger pane. */
 const SHORT_SET_JOKE_COUNT = 4;
@@ -43,15 +43,18 @@ function getPaneStyles(
 
 export function SetListEditor({ setList }: { setList: SetList }): ReactNode {
   const { isWide, fontScale } = useWindowLayout();
-  const isRoomy = useWindowDimensions().height >= ROOMY_WINDOW_HEIGHT;
+  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const insets = useSafeAreaInsets();
   const write = useWrite();
   const allJokes = useData((data) => data.jokes.rows);
   const jokes = useSetListJokes(setList);
+  // The total changes at once. The rows of an added joke follow in an interruptible render.
+  const deferredJokes = useDeferredValue(jokes);
+  const listedJokes = jokes.length > deferredJokes.length ? deferredJokes : jokes;
   const actions = useSetListEntries(setList.id);
   const rowHeight = getCompactRowHeight(fontScale);
-  const drag = useJokeDrag({ rowHeight, rowCount: jokes.length, onDrop: actions.place });
+  const drag = useJokeDrag({ rowHeight, rowCount: jokes.length, onDrop: actions.upsert });
   const [isAvailableLarger, setIsAvailableLarger] = useState(jokes.length < SHORT_SET_JOKE_COUNT);
   const [isEditingTarget, setIsEditingTarget] = useState(false);
 
@@ -92,7 +95,7 @@ export function SetListEditor({ setList }: { setList: SetList }): ReactNode {
             </View>
           )}
           <EntriesPane
-            jokes={jokes}
+            jokes={listedJokes}
             rowHeight={rowHeight}
             actions={actions}
             drag={drag}
@@ -101,11 +104,11 @@ export function SetListEditor({ setList }: { setList: SetList }): ReactNode {
         </View>
         <AvailablePane
           allJokes={allJokes}
-          placedJokeIds={setList.jokeIds}
+          entryJokes={listedJokes}
           rowHeight={rowHeight}
-          hasControls={isWide || isRoomy || isAvailableLarger}
+          hasControls={isWide || isTallWindow || isAvailableLarger}
           dragHandlers={drag.handlers}
-          onAdd={actions.place}
+          onAdd={actions.upsert}
           style={availableStyle}
         />
       </KeyboardAvoidingView>

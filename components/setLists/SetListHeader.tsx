@@ -24,9 +24,9 @@ export function SetListHeader({ setList }: { setList: SetList }): ReactNode {
   const { leave } = useDiscardGuard(name.isUnsaved);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
-  const perform = (): void => router.navigate(`/shows/new?performSetListId=${setList.id}`);
+  const openNewShow = (): void => router.navigate(`/shows/new?performSetListId=${setList.id}`);
 
-  const duplicate = (): void =>
+  const openDuplicate = (): void =>
     write(
       (transaction) => duplicateSetList(transaction, setList),
       (copyId) => router.replace(`/set-lists/${copyId}`),
@@ -66,9 +66,9 @@ export function SetListHeader({ setList }: { setList: SetList }): ReactNode {
               icon: 'microphone-variant',
               label: 'Perform',
               description: 'Log a show and open the timer',
-              onPress: perform,
+              onPress: openNewShow,
             },
-            { icon: 'content-copy', label: 'Duplicate', onPress: duplicate },
+            { icon: 'content-copy', label: 'Duplicate', onPress: openDuplicate },
             {
               icon: 'trash-can-outline',
               label: 'Delete',

@@ -6,8 +6,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { SearchField } from '@/components/ui/SearchField';
-import { Sheet } from '@/components/ui/Sheet';
+import { SheetPanel } from '@/components/ui/Sheet';
 import { getFixedRowProps } from '@/components/ui/fixedRows';
+import { ModalLayer } from '@/components/ui/ModalLayer';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { SPACING } from '@/lib/design/scales';
 import { foldText } from '@/lib/jokes/search';
@@ -32,7 +33,15 @@ interface Props {
 }
 
 /** A single choice from a virtualized list. */
-export function OptionSheet({
+export function OptionSheet(props: Props): ReactNode {
+  return (
+    <ModalLayer onDismiss={props.onClose}>
+      <OptionPanel {...props} />
+    </ModalLayer>
+  );
+}
+
+function OptionPanel({
   title,
   searchLabel,
   options,
@@ -81,7 +90,7 @@ export function OptionSheet({
   }
 
   return (
-    <Sheet title={title} onClose={onClose} hasOwnScrolling>
+    <SheetPanel title={title} onClose={onClose} hasOwnScrolling>
       {options.length >= MIN_SEARCHABLE_COUNT && (
         <View style={styles.search}>
           <SearchField label={searchLabel} value={term} onChangeText={setTerm} />
@@ -99,7 +108,7 @@ export function OptionSheet({
         style={{ height: options.length * rowHeight + SPACING.lg }}
         {...getFixedRowProps(rowHeight, SPACING.lg)}
       />
-    </Sheet>
+    </SheetPanel>
   );
 }
 

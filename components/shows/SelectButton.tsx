@@ -42,11 +42,13 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: 1,
     flexDirection: 'row',
     gap: SPACING.sm,
+    justifyContent: 'space-between',
     minHeight: SIZE.touchTarget,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.md,
     paddingVertical: SPACING.sm,
   },
   pressed: { opacity: 0.6 },
-  value: { flexGrow: 1, flexShrink: 1 },
+  // With flexGrow, Yoga would measure the button as the full width of its row.
+  value: { flexShrink: 1 },
 }));

@@ -3,13 +3,14 @@ import { useState, type ReactNode } from 'react';
 
 import { FormScreen } from '@/components/ui/FormScreen';
 import { IconButton } from '@/components/ui/IconButton';
-import { useData } from '@/contexts/DataContext';
+import { useDataStore } from '@/contexts/DataContext';
 import { useConfirmDelete } from '@/hooks/useConfirmDelete';
 import { goBack } from '@/hooks/useLeaveGuard';
 import { useRecordingCleanup } from '@/hooks/useRecordingCleanup';
 import { useShowForm } from '@/hooks/useShowForm';
 import type { ShowWithVenue } from '@/hooks/useShowWithVenue';
 import { useWrite } from '@/hooks/useWrite';
+import { countRecordings } from '@/lib/recording/repository';
 import { getShowValues, updateShowFromForm } from '@/lib/shows/form';
 import { describeShowDeletion } from '@/lib/shows/labels';
 import { deleteShow } from '@/lib/shows/repository';
@@ -20,9 +21,7 @@ export function ShowEditor({ show, venue }: ShowWithVenue): ReactNode {
   const write = useWrite();
   const confirmDelete = useConfirmDelete();
   const deleteRecordingFiles = useRecordingCleanup();
-  const recordingCount = useData(
-    (data) => data.recordings.rows.filter((row) => row.showId === show.id).length,
-  );
+  const { reader } = useDataStore();
   const [initialValues] = useState(() => getShowValues(show, venue));
   const { form, submit, leave } = useShowForm(initialValues);
 
@@ -53,7 +52,11 @@ export function ShowEditor({ show, venue }: ShowWithVenue): ReactNode {
           icon="trash-can-outline"
           label="Delete show"
           onPress={() =>
-            confirmDelete('Delete this show?', describeShowDeletion(recordingCount), deleteAndLeave)
+            confirmDelete(
+              'Delete this show?',
+              describeShowDeletion(countRecordings(reader, show.id)),
+              deleteAndLeave,
+            )
           }
         />
       }

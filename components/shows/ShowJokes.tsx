@@ -50,7 +50,7 @@ export function ShowJokes({ show, entries, onChooseSetList }: Props): ReactNode 
           key={entry.jokeId}
           testID="show-entry"
           joke={entry}
-          number={index + 1}
+          rowNumber={index + 1}
           onPress={entry.status && (() => setPeekJokeId(entry.jokeId))}
         />
       ))}

@@ -17,7 +17,7 @@ import { DateTile } from './DateTile';
 
 /** Returns the height of a row in the list, including the gap below it. */
 export function getShowRowHeight(fontScale: number): number {
-  return 28 + Math.ceil(64 * Math.max(fontScale, 1));
+  return 28 + Math.ceil(64 * fontScale);
 }
 
 /** Subscribes to what it shows of other tables, so that a change there renders only its rows. */

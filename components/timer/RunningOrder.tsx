@@ -13,8 +13,8 @@ const MIN_FONT_SIZE = 20;
 
 export function RunningOrder({ entries }: { entries: readonly ShowEntry[] }): ReactNode {
   const { width, height } = useWindowDimensions();
-  const isShort = entries.length <= SHORT_SET_JOKE_COUNT && width < height;
-  const ratio = isShort ? FONT_SIZE_RATIOS.short : FONT_SIZE_RATIOS.long;
+  const isShortSet = entries.length <= SHORT_SET_JOKE_COUNT && width < height;
+  const ratio = isShortSet ? FONT_SIZE_RATIOS.short : FONT_SIZE_RATIOS.long;
   const fontSize = Math.max(Math.round(Math.min(width, height) * ratio), MIN_FONT_SIZE);
   const titleStyle = { fontSize, lineHeight: Math.round(fontSize * 1.2) };
   const numberStyle = {

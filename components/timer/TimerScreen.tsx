@@ -46,8 +46,8 @@ export function TimerScreen({ show }: { show: Show }): ReactNode {
   const { status, phase } = session;
   const colors = TIMER_COLORS[phase];
   const isLandscape = width > height;
-  const hasRoomForOrder = status !== 'idle' || height >= MIN_HEIGHT_FOR_SETUP_AND_ORDER;
-  const canShowOrder = entries.length > 0 && hasRoomForOrder;
+  const hasHeightForOrder = status !== 'idle' || height >= MIN_HEIGHT_FOR_SETUP_AND_ORDER;
+  const canShowOrder = entries.length > 0 && hasHeightForOrder;
   const hasOrder = canShowOrder && isOrderShown;
 
   return (

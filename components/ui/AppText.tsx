@@ -5,6 +5,8 @@ import { useColors } from '@/contexts/ThemeContext';
 import type { ColorRole } from '@/lib/design/colors';
 import { MAX_FONT_SCALE, TEXT_STYLES, type TextVariant } from '@/lib/design/textStyles';
 
+import { Announcement } from './Announcement';
+
 interface Props extends TextProps {
   variant?: TextVariant;
   color?: ColorRole;
@@ -19,12 +21,19 @@ export function AppText({
   ...props
 }: Props): ReactNode {
   const colors = useColors();
-  return (
+  const text = (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[styles[variant], { color: colors[color] }, isCentered && styles.centered, style]}
       {...props}
     />
+  );
+  if (!props['aria-live']) return text;
+  return (
+    <>
+      {text}
+      {typeof props.children === 'string' && <Announcement text={props.children} />}
+    </>
   );
 }
 

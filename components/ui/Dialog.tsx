@@ -21,16 +21,11 @@ export function Dialog({ request, onClose }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <ModalLayer onDismiss={() => onClose(request.onDismiss)}>
+    <ModalLayer onDismiss={() => onClose()}>
       <View style={[styles.window, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-        <View
-          role="alertdialog"
-          aria-label={request.title}
-          aria-live="polite"
-          style={styles.dialog}
-        >
+        <View role="alertdialog" aria-label={request.title} style={styles.dialog}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            <AppText role="heading" variant="heading">
+            <AppText role="heading" aria-live="polite" variant="heading">
               {request.title}
             </AppText>
             {request.message !== undefined && (

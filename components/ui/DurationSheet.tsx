@@ -3,7 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { parseDurationInput, toDurationInput } from '@/lib/validation/duration';
 
 import { DurationField } from './DurationField';
-import { Sheet } from './Sheet';
+import { ModalLayer } from './ModalLayer';
+import { SheetPanel } from './Sheet';
 
 interface Props {
   title: string;
@@ -16,7 +17,15 @@ interface Props {
   onClose: () => void;
 }
 
-export function DurationSheet({
+export function DurationSheet(props: Props): ReactNode {
+  return (
+    <ModalLayer onDismiss={props.onClose}>
+      <DurationPanel {...props} />
+    </ModalLayer>
+  );
+}
+
+function DurationPanel({
   title,
   label,
   initialSec,
@@ -27,7 +36,7 @@ export function DurationSheet({
   const [input, setInput] = useState(() => toDurationInput(initialSec));
   const totalSec = parseDurationInput(input);
   return (
-    <Sheet
+    <SheetPanel
       title={title}
       onClose={onClose}
       actions={[
@@ -36,6 +45,6 @@ export function DurationSheet({
       ]}
     >
       <DurationField label={label} value={input} onChange={setInput} hasPresets={hasPresets} />
-    </Sheet>
+    </SheetPanel>
   );
 }

@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,8 +24,9 @@ interface Props extends PropsWithChildren {
 export function FormScreen({ title, headerTrailing, actions, children }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  // In landscape the keyboard leaves room for the field or for the buttons, but not for both.
-  const isBarSticky = !useWindowLayout().isShort;
+  // In landscape the keyboard leaves room for the field or for the buttons, but not for both. An
+  // iPad's sheet can end above the bottom of the window, where the bar would rise too far.
+  const isBarSticky = !useWindowLayout().isShort && !(Platform.OS === 'ios' && Platform.isPad);
   return (
     <Screen>
       <ScreenHeader title={title} exit="Close" trailing={headerTrailing} />

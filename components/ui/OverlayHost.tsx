@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { RADIUS, SPACING } from '@/lib/design/scales';
 
+import { Announcement } from './Announcement';
 import { Dialog } from './Dialog';
 import { ModalCountContext } from './ModalLayer';
 
@@ -36,6 +37,7 @@ function Overlays({ snackbarOffset }: Props): ReactNode {
           {snackbar.message}
         </Snackbar>
       )}
+      {snackbar && <Announcement text={snackbar.message} />}
       {dialog && (
         <Dialog
           key={dialog.id}

@@ -14,12 +14,16 @@ const MOVE_ACTIONS = [
 /** Spread these onto the row's RowCard. */
 export type ReorderProps = Pick<RowCardProps, 'trailing' | 'isLifted' | 'onLongPress' | 'style'>;
 
-/** `number` counts from 1, and is given only in a list that `isNumbered`. */
-export type RenderRow<Row> = (row: Row, reorderProps: ReorderProps, number?: number) => ReactNode;
+/** `rowNumber` counts from 1, and is given only in a list that `isNumbered`. */
+export type RenderRow<Row> = (
+  row: Row,
+  reorderProps: ReorderProps,
+  rowNumber?: number,
+) => ReactNode;
 
 interface Props<Row> {
   row: Row;
-  number: number | undefined;
+  rowNumber: number | undefined;
   label: string;
   height: number;
   isLifted: boolean;
@@ -31,7 +35,7 @@ interface Props<Row> {
 
 function Cell<Row>({
   row,
-  number,
+  rowNumber,
   label,
   height,
   isLifted,
@@ -57,7 +61,7 @@ function Cell<Row>({
       {renderRow(
         row,
         { style: styles.row, isLifted, onLongPress: () => onOpenMenu(row), trailing: handle },
-        number,
+        rowNumber,
       )}
     </View>
   );

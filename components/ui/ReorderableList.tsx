@@ -4,10 +4,11 @@ import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable
 import type { FlatList } from 'react-native-gesture-handler';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { useDragWindow } from '@/hooks/useDragWindow';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { SIZE, SPACING } from '@/lib/design/scales';
 
-import { getFixedRowProps } from './fixedRows';
+import { getFixedRowProps, WINDOW_SIZE } from './fixedRows';
 import { MenuSheet } from './MenuSheet';
 import { ReorderableCell, type RenderRow } from './ReorderableCell';
 
@@ -49,6 +50,7 @@ export function ReorderableList<Row extends { id: string }>({
 }: Props<Row>): ReactNode {
   const { haptics } = useServices();
   const [menuRow, setMenuRow] = useState<Row | null>(null);
+  const dragWindow = useDragWindow(rowHeight);
 
   const moveRow = useStableCallback((row: Row, offset: number) => {
     const fromIndex = rows.findIndex(({ id }) => id === row.id);
@@ -65,7 +67,7 @@ export function ReorderableList<Row extends { id: string }>({
     ({ item, drag, isActive, getIndex }: RenderItemParams<Row>) => (
       <ReorderableCell
         row={item}
-        number={isNumbered ? (getIndex() ?? 0) + 1 : undefined}
+        rowNumber={isNumbered ? (getIndex() ?? 0) + 1 : undefined}
         label={getLabel(item)}
         height={rowHeight}
         isLifted={isActive}
@@ -94,10 +96,21 @@ export function ReorderableList<Row extends { id: string }>({
         activationDistance={1}
         dragHitSlop={HANDLE_COLUMN}
         animationConfig={DROP_SPRING}
-        onDragBegin={() => haptics.play('impact')}
-        onPlaceholderIndexChange={() => haptics.play('selection')}
-        onDragEnd={({ from, to }) => from !== to && onMove(from, to)}
+        onContainerLayout={({ layout }) => dragWindow.setViewportHeight(layout.height)}
+        onDragBegin={(index) => {
+          haptics.play('impact');
+          dragWindow.begin(index);
+        }}
+        onPlaceholderIndexChange={(index) => {
+          haptics.play('selection');
+          dragWindow.extendTo(index);
+        }}
+        onDragEnd={({ from, to }) => {
+          dragWindow.end();
+          if (from !== to) onMove(from, to);
+        }}
         {...fixedRowProps}
+        windowSize={WINDOW_SIZE + 2 * dragWindow.viewportCount}
         {...listProps}
       />
       {menuRow && (

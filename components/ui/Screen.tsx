@@ -17,7 +17,6 @@ interface Props extends PropsWithChildren {
 /** The background and safe area of a screen. */
 export function Screen({ omitsBottomInset, isFullWidth, children }: Props): ReactNode {
   const styles = useStyles();
-  // SafeAreaView measures its own overlap with the system bars, so it is right in an iOS sheet too.
   return (
     <SafeAreaView edges={omitsBottomInset ? EDGES_ABOVE_BOTTOM : undefined} style={styles.screen}>
       <View style={[styles.content, !isFullWidth && styles.column]}>{children}</View>

@@ -22,43 +22,59 @@ interface Props extends PropsWithChildren {
 }
 
 /** A bottom sheet. It is open for as long as it is mounted. */
-export function Sheet({ title, onClose, actions, hasOwnScrolling, children }: Props): ReactNode {
+export function Sheet(props: Props): ReactNode {
+  return (
+    <ModalLayer onDismiss={props.onClose}>
+      <SheetPanel {...props} />
+    </ModalLayer>
+  );
+}
+
+/**
+ * A sheet without its ModalLayer. Props cross the layer's portal one commit late, which makes a
+ * native text input revert each keystroke, so the state of an input must be held inside the layer.
+ */
+export function SheetPanel({
+  title,
+  onClose,
+  actions,
+  hasOwnScrolling,
+  children,
+}: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <ModalLayer onDismiss={onClose}>
-      <KeyboardAvoidingView
-        automaticOffset
-        behavior="padding"
-        style={[styles.window, { paddingTop: insets.top + SPACING.lg }]}
+    <KeyboardAvoidingView
+      automaticOffset
+      behavior="padding"
+      style={[styles.window, { paddingTop: insets.top + SPACING.lg }]}
+    >
+      <Animated.View
+        entering={FadeInDown.duration(200)}
+        role="dialog"
+        aria-label={title}
+        style={[styles.sheet, { paddingBottom: insets.bottom }]}
       >
-        <Animated.View
-          entering={FadeInDown.duration(200)}
-          role="dialog"
-          aria-label={title}
-          style={[styles.sheet, { paddingBottom: insets.bottom }]}
-        >
-          <View style={styles.header}>
-            <AppText role="heading" variant="heading" numberOfLines={4} style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon="close" label="Close" onPress={onClose} />
-          </View>
-          {hasOwnScrolling ? (
-            children
-          ) : (
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          )}
-          {actions && <ActionBar actions={actions} />}
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </ModalLayer>
+        <View style={styles.header}>
+          <AppText role="heading" variant="heading" numberOfLines={4} style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </View>
+        {hasOwnScrolling ? (
+          children
+        ) : (
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {actions && <ActionBar actions={actions} />}
+      </Animated.View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -1,4 +1,6 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
+
+import type { ReadonlyStore } from '@/lib/store/readonlyStore';
 
 export interface DialogAction {
   label: string;
@@ -7,13 +9,12 @@ export interface DialogAction {
   onPress?: () => void;
 }
 
+/** Dismissing a dialog runs no action, so it always means cancel. */
 export interface DialogRequest {
   title: string;
   message?: string;
   /** Stacked in this order. A double tap can land on the last, so it must be harmless. */
   actions: DialogAction[];
-  /** Called when the backdrop or the system's back control closes the dialog, which means cancel. */
-  onDismiss?: () => void;
 }
 
 export interface SnackbarRequest {
@@ -29,7 +30,7 @@ interface OverlayState {
   snackbar: Identified<SnackbarRequest> | null;
 }
 
-export interface OverlayStore extends Omit<StoreApi<OverlayState>, 'setState'> {
+export interface OverlayStore extends ReadonlyStore<OverlayState> {
   showDialog(request: DialogRequest): void;
   /** Closes dialog `id` and runs `callback`. A second call for the same `id` does nothing. */
   closeDialog(id: number, callback?: () => void): void;

@@ -1,6 +1,7 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 
 import type { KeyValueStore } from '@/lib/services/system';
+import type { ReadonlyStore } from '@/lib/store/readonlyStore';
 
 export type Appearance = 'system' | 'light' | 'dark';
 
@@ -12,7 +13,7 @@ export interface Preferences {
   timerVibrates: boolean;
 }
 
-export const DEFAULT_PREFERENCES: Preferences = {
+const DEFAULT_PREFERENCES: Preferences = {
   lastExportEmail: null,
   crashReportsOn: false,
   appearance: 'system',
@@ -20,7 +21,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   timerVibrates: false,
 };
 
-export interface PreferenceStore extends Omit<StoreApi<Preferences>, 'setState'> {
+export interface PreferenceStore extends ReadonlyStore<Preferences> {
   /** Stores `value` as JSON under the key `name`. If that rejects, the state is unchanged. */
   save<Name extends keyof Preferences>(name: Name, value: Preferences[Name]): Promise<void>;
 }

@@ -1,7 +1,8 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 
 import type { Services } from '@/lib/services';
 import type { Player, PlayerEvent } from '@/lib/services/audio';
+import type { ReadonlyStore } from '@/lib/store/readonlyStore';
 
 import type { Recording } from './types';
 
@@ -17,7 +18,7 @@ export interface TrackState {
   hasFailed: boolean;
 }
 
-export const INITIAL_TRACK: TrackState = { positionSec: 0, isPlaying: false, hasFailed: false };
+const INITIAL_TRACK: TrackState = { positionSec: 0, isPlaying: false, hasFailed: false };
 
 export interface PlaybackState {
   /** By recording id. A recording that has not been played has no entry. */
@@ -27,7 +28,7 @@ export interface PlaybackState {
 
 /** Plays one recording at a time, and remembers the position in each. */
 export interface Playback {
-  state: Omit<StoreApi<PlaybackState>, 'setState'>;
+  state: ReadonlyStore<PlaybackState>;
   play(recording: Recording): void;
   pause(): void;
   seekTo(recording: Recording, positionSec: number): void;

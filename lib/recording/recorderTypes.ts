@@ -1,4 +1,4 @@
-import type { StoreApi } from 'zustand/vanilla';
+import type { ReadonlyStore } from '@/lib/store/readonlyStore';
 
 import type { Meter } from './meter';
 import type { Refusal, SaveJob, SaveResult } from './types';
@@ -17,8 +17,6 @@ export interface RecorderState {
   /** Recordings of any show whose save failed. */
   unsavedJobs: readonly SaveJob[];
 }
-
-type ReadonlyStore<State> = Omit<StoreApi<State>, 'setState'>;
 
 /** Commands run in call order and never reject. One that does not fit the status does nothing. */
 export interface Recorder {

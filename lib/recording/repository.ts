@@ -32,6 +32,14 @@ export function readPendingRecordings(database: Reader): PendingRecording[] {
   return database.getAll('SELECT * FROM pendingRecording ORDER BY createdAt');
 }
 
+/** Counts the recordings of show `showId`, including those that are not saved yet. */
+export function countRecordings(database: Reader, showId: string): number {
+  return database.getAll(
+    'SELECT id FROM recording WHERE showId = ? UNION ALL SELECT id FROM pendingRecording WHERE showId = ?',
+    [showId, showId],
+  ).length;
+}
+
 export function readPendingSegments(database: Reader, id: string): PendingSegment[] {
   return database.getAll(
     'SELECT fileUri, createdAt FROM pendingSegment WHERE pendingRecordingId = ? ORDER BY position',

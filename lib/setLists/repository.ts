@@ -84,7 +84,7 @@ export function setTarget(transaction: Transaction, id: string, targetSec: numbe
 }
 
 /** Adds or moves joke `jokeId` so that it ends up at `position`, which defaults to the end. */
-export function placeEntry(
+export function upsertEntry(
   transaction: Transaction,
   id: string,
   jokeId: string,

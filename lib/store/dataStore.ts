@@ -1,4 +1,4 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 
 import { prepareDatabase } from '@/lib/database/prepareDatabase';
 import { runTransaction, type Transaction } from '@/lib/database/transaction';
@@ -18,6 +18,7 @@ import {
   updateCollection,
   type Collection,
 } from './collection';
+import type { ReadonlyStore } from './readonlyStore';
 import {
   readJokes,
   readRecordings,
@@ -36,7 +37,7 @@ export interface Data {
 }
 
 /** An in-memory copy of the database, which is only ever updated from a committed transaction. */
-export interface DataStore extends Omit<StoreApi<Data>, 'setState'> {
+export interface DataStore extends ReadonlyStore<Data> {
   /** For rows that are not held in memory: show entries and checkpoints. */
   reader: Pick<Database, 'getAll'>;
   /** Runs `operation` in one transaction. If it throws, the database and the state are unchanged. */
@@ -44,7 +45,7 @@ export interface DataStore extends Omit<StoreApi<Data>, 'setState'> {
 }
 
 function readAllData(database: Database): Data {
-  function load<Row extends { id: string }>(
+  function loadCollection<Row extends { id: string }>(
     readRows: RowReader<Row>,
     compareRows: (first: Row, second: Row) => number,
   ): Collection<Row> {
@@ -52,16 +53,16 @@ function readAllData(database: Database): Data {
   }
 
   return {
-    jokes: load(readJokes, compareBySortIndex),
-    setLists: load(readSetLists, compareBySortIndex),
-    venues: load(readVenues, compareByCreatedAt),
-    shows: load(readShows, compareBySortIndex),
-    recordings: load(readRecordings, compareByCreatedAt),
+    jokes: loadCollection(readJokes, compareBySortIndex),
+    setLists: loadCollection(readSetLists, compareBySortIndex),
+    venues: loadCollection(readVenues, compareByCreatedAt),
+    shows: loadCollection(readShows, compareBySortIndex),
+    recordings: loadCollection(readRecordings, compareByCreatedAt),
   };
 }
 
 function readChangedData(database: Database, data: Data): Data {
-  function refresh<Row extends { id: string }>(
+  function refreshCollection<Row extends { id: string }>(
     collection: Collection<Row>,
     ids: string[] | undefined,
     readRows: RowReader<Row>,
@@ -74,11 +75,21 @@ function readChangedData(database: Database, data: Data): Data {
 
   const changedIds = drainChangeLog(database);
   return {
-    jokes: refresh(data.jokes, changedIds.joke, readJokes, compareBySortIndex),
-    setLists: refresh(data.setLists, changedIds.setList, readSetLists, compareBySortIndex),
-    venues: refresh(data.venues, changedIds.venue, readVenues, compareByCreatedAt),
-    shows: refresh(data.shows, changedIds.show, readShows, compareBySortIndex),
-    recordings: refresh(data.recordings, changedIds.recording, readRecordings, compareByCreatedAt),
+    jokes: refreshCollection(data.jokes, changedIds.joke, readJokes, compareBySortIndex),
+    setLists: refreshCollection(
+      data.setLists,
+      changedIds.setList,
+      readSetLists,
+      compareBySortIndex,
+    ),
+    venues: refreshCollection(data.venues, changedIds.venue, readVenues, compareByCreatedAt),
+    shows: refreshCollection(data.shows, changedIds.show, readShows, compareBySortIndex),
+    recordings: refreshCollection(
+      data.recordings,
+      changedIds.recording,
+      readRecordings,
+      compareByCreatedAt,
+    ),
   };
 }
 

@@ -1,8 +1,10 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 
 import { deleteCheckpoint, saveCheckpoint } from '@/lib/database/checkpoints';
+import { DOUBLE_TAP_MS } from '@/lib/design/timing';
 import type { Services } from '@/lib/services';
 import type { DataStore } from '@/lib/store/dataStore';
+import type { ReadonlyStore } from '@/lib/store/readonlyStore';
 
 import { recoverTimer, type TimerCheckpoint } from './checkpoint';
 import {
@@ -16,9 +18,6 @@ import {
 /** The checkpoint is renewed this often, so that a clock change does not skew a recovery. */
 const CHECKPOINT_INTERVAL_SEC = 10;
 
-/** Pause and Stop appear where Start was. This soon after Start, a press is its second tap. */
-const DOUBLE_TAP_MS = 400;
-
 /** `stopped` shows the time of the press while the stopwatch goes on, so "Keep going" loses nothing. */
 export type TimerStatus = 'idle' | 'running' | 'paused' | 'stopped';
 
@@ -31,7 +30,7 @@ export interface TimerState {
 }
 
 export interface Timer {
-  state: Omit<StoreApi<TimerState>, 'setState'>;
+  state: ReadonlyStore<TimerState>;
   /** Starts listening to the clock and the app's lifecycle. Returns a function that ends this. */
   connect(): () => void;
   start(showId: string): void;

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { dragTo, getPoint, ORIENTATIONS } from './gestures';
+import { dragTo, getPoint, holdAndMove, ORIENTATIONS } from './gestures';
 
 for (const [orientation, viewport] of Object.entries(ORIENTATIONS)) {
   test(`acceptance check 5: a joke dragged to the top stays there after a restart, in ${orientation}`, async ({
@@ -29,6 +29,18 @@ test('a reorder that fails returns the row', async ({ page }) => {
   await page.getByRole('button', { name: 'Not now' }).click();
 
   await expect.poll(() => getPoint(handle)).toEqual(origin);
+});
+
+test('the lifted row stays visible through a long auto-scroll', async ({ page }) => {
+  await page.goto('/?seed=100');
+  await page.getByText(/^Bit 3:/).hover();
+  await page.mouse.wheel(0, 600);
+  await expect(page.getByText(/^Bit 1:/)).not.toBeInViewport();
+
+  await holdAndMove(page.getByLabel(/^Reorder Bit 11:/), { x: 346, y: 770 });
+  await expect(page.getByText(/^Bit 45:/)).toBeAttached({ timeout: 60_000 });
+
+  await expect(page.getByText(/^Bit 11:/)).toBeInViewport();
 });
 
 test('a press on a handle leaves the list usable', async ({ page }) => {

@@ -71,6 +71,14 @@ test('a drag near the edge of the set list scrolls it', async ({ page }) => {
   await expect(getEntries(page).last()).toHaveText(/7Airport bit/);
 });
 
+test('an active filter keeps its controls in the smaller pane', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openTuesdayMic(page);
+  await page.getByRole('radio', { name: 'Solid' }).click();
+  await page.getByRole('radio', { name: /^Set list/ }).click();
+  await expect(page.getByRole('radio', { name: 'Solid' })).toBeChecked();
+});
+
 test('a joke added to the end scrolls into view', async ({ page }) => {
   await page.goto('/set-lists/set-list-1?seed=demo');
   await page.getByRole('radio', { name: /Available/ }).click();

@@ -1,4 +1,4 @@
-export const SAMPLE_RATE = 44100;
+const SAMPLE_RATE = 44100;
 export const FRAME_MS = (1024 / SAMPLE_RATE) * 1000;
 export const HEADER_BYTES = 7;
 

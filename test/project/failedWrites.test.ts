@@ -4,7 +4,7 @@ import {
   createSetList,
   deleteSetList,
   duplicateSetList,
-  placeEntry,
+  upsertEntry,
   removeEntry,
   renameSetList,
   setTarget,
@@ -25,7 +25,7 @@ const VENUE_FIELDS = { name: 'Corner Tap', city: '', region: '' };
 
 function createFixture() {
   const { services, store } = openTestStore();
-  const [firstId, secondId, unplacedId] = ['A', 'B', 'C'].map((title) => addJoke(store, title));
+  const [firstId, secondId, availableId] = ['A', 'B', 'C'].map((title) => addJoke(store, title));
   addSetList(store, 'Tuesday mic', [firstId, secondId]);
   const [setList] = store.getState().setLists.rows;
   addShow(store, { setListId: setList.id });
@@ -33,7 +33,7 @@ function createFixture() {
   const venueId = store.write((transaction) =>
     findOrCreateVenue(transaction, { ...VENUE_FIELDS, name: 'Unused' }),
   );
-  return { services, store, firstId, unplacedId, setList, show, venueId };
+  return { services, store, firstId, availableId, setList, show, venueId };
 }
 
 const OPERATIONS = {
@@ -45,8 +45,8 @@ const OPERATIONS = {
   duplicateSetList: (transaction, { setList }) => duplicateSetList(transaction, setList),
   renameSetList: (transaction, { setList }) => renameSetList(transaction, setList.id, 'Changed'),
   setTarget: (transaction, { setList }) => setTarget(transaction, setList.id, 300),
-  placeEntry: (transaction, { setList, unplacedId }) =>
-    placeEntry(transaction, setList.id, unplacedId, 0),
+  upsertEntry: (transaction, { setList, availableId }) =>
+    upsertEntry(transaction, setList.id, availableId, 0),
   removeEntry: (transaction, { setList, firstId }) => removeEntry(transaction, setList.id, firstId),
   deleteSetList: (transaction, { setList }) => deleteSetList(transaction, setList.id),
   createShow: (transaction, { show }) =>

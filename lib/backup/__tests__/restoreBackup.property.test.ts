@@ -5,7 +5,7 @@ import { parseBackup } from '@/lib/backup/readBackup';
 import { restoreBackup } from '@/lib/backup/restoreBackup';
 import { moveRow } from '@/lib/database/sortOrder';
 import { deleteJoke, updateJoke } from '@/lib/jokes/repository';
-import { deleteSetList, placeEntry } from '@/lib/setLists/repository';
+import { deleteSetList, upsertEntry } from '@/lib/setLists/repository';
 import { readShowEntries } from '@/lib/shows/entries';
 import { setShowActual } from '@/lib/shows/repository';
 import { addJoke, addSetList, addShow, openTestStore } from '@/test/support/factories';
@@ -35,10 +35,10 @@ const EDITS = {
     store.write((transaction) =>
       updateJoke(transaction, jokeId, { title, notes, status: 'solid', durationSec: number }),
     ),
-  placeEntry: (store, _values, { jokeId, setListId }) =>
+  upsertEntry: (store, _values, { jokeId, setListId }) =>
     jokeId &&
     setListId &&
-    store.write((transaction) => placeEntry(transaction, setListId, jokeId, 0)),
+    store.write((transaction) => upsertEntry(transaction, setListId, jokeId, 0)),
   setActual: (store, { number }, { showId }) =>
     showId && store.write((transaction) => setShowActual(transaction, showId, number)),
   moveJoke: (store, _values, { jokeId }) =>
@@ -58,7 +58,7 @@ const text = fc.oneof(
 );
 const edits = fc.array(
   fc.record({
-    name: fc.constantFrom(...Object.keys(EDITS), 'addJoke', 'addSetList', 'addShow', 'placeEntry'),
+    name: fc.constantFrom(...Object.keys(EDITS), 'addJoke', 'addSetList', 'addShow', 'upsertEntry'),
     title: text.map((title) => title.trim() || 'Untitled'),
     notes: text,
     number: fc.nat(40),

@@ -6,13 +6,13 @@ import { openDataStore } from '@/lib/store/dataStore';
 import { addJoke, addSetList, openTestStore } from '@/test/support/factories';
 
 import { getEstimate } from '../estimate';
-import { placeEntry, removeEntry } from '../repository';
+import { upsertEntry, removeEntry } from '../repository';
 
 const DURATIONS = [0, 15, 60, 105, 150, 3599];
 
 const operationsArbitrary = fc.array(
   fc.record({
-    type: fc.constantFrom('place', 'place', 'place', 'place', 'remove', 'deleteJoke'),
+    type: fc.constantFrom('upsert', 'upsert', 'upsert', 'upsert', 'remove', 'deleteJoke'),
     listIndex: fc.nat(1),
     jokeIndex: fc.nat(DURATIONS.length - 1),
     position: fc.nat(DURATIONS.length),
@@ -38,7 +38,7 @@ function applyOperations(operations) {
       store.write((transaction) => removeEntry(transaction, listId, jokeId));
       expectedLists[listIndex] = exclude(expectedLists[listIndex]);
     } else {
-      store.write((transaction) => placeEntry(transaction, listId, jokeId, position));
+      store.write((transaction) => upsertEntry(transaction, listId, jokeId, position));
       expectedLists[listIndex] = exclude(expectedLists[listIndex]).toSpliced(
         position,
         0,

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { addJoke, addSetList } from '@/test/support/factories';
 import {
@@ -82,6 +83,14 @@ describe('bad input', () => {
       expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
     },
   );
+
+  test('is announced by a live region on Android, and explicitly on iOS', async () => {
+    await openNewJoke();
+    await press('Save');
+    const announcements = AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+    expect(screen.getByText('Give this bit a title.')).toHaveProp('aria-live', 'polite');
+    expect(announcements.includes('Give this bit a title.')).toBe(Platform.OS === 'ios');
+  });
 
   test('text past its limit shows a counter', async () => {
     await openNewJoke();

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { addPendingSegment } from '@/lib/recording/repository';
 import { deleteSetList } from '@/lib/setLists/repository';
 import { addShow } from '@/test/support/factories';
 import { createDevice, launchApp, press, typeText } from '@/test/support/launchApp';
@@ -95,6 +96,21 @@ describe('deleting', () => {
     await requestDeletion();
     await press('Delete');
     expect(screen.getByText('No shows logged.')).toBeOnTheScreen();
+  });
+
+  test('counts a recording that is not saved yet', async () => {
+    const { services, showId } = createDevice((store) => {
+      const id = addShow(store);
+      store.write((transaction) =>
+        addPendingSegment(transaction, { id: 'pending', showId: id }, 'Audio/a.aac'),
+      );
+      return { showId: id };
+    });
+    services.databaseFile.failWrites();
+    await launchApp(services, `/shows/${showId}/edit`);
+    await press('Not now');
+    await press('Delete show');
+    expect(screen.getByText(/Its 1 recording will be deleted too/)).toBeOnTheScreen();
   });
 
   test('removes the recording files', async () => {
