@@ -31,12 +31,7 @@ export const JokeList = memo(function JokeList({ jokes, visibleJokes, query }: P
   );
 
   if (visibleJokes.length === 0) {
-    const message = query.term
-      ? 'Search looks at titles and notes.'
-      : 'Change a bit’s status in its editor.';
-    return (
-      <EmptyState illustration="search" title={describeEmptyResult(query)} message={message} />
-    );
+    return <EmptyState illustration="search" title={describeEmptyResult(query)} />;
   }
   return (
     <ReorderableList

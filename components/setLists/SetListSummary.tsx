@@ -80,7 +80,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surfaceVariant,
     borderRadius: RADIUS.pill,
     justifyContent: 'center',
-    maxWidth: '42%',
+    maxWidth: '46%',
     minHeight: SIZE.touchTarget,
     paddingHorizontal: SPACING.md,
   },

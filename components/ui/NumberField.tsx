@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { useStableCallback } from '@/hooks/useStableCallback';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { SPACING } from '@/lib/design/scales';
 import { FONTS, MAX_CHROME_FONT_SCALE } from '@/lib/design/textStyles';
 import { parseStepperText } from '@/lib/validation/duration';
@@ -13,6 +14,9 @@ import { Input } from './Input';
 
 const REPEAT_DELAY_MS = 350;
 const REPEAT_INTERVAL_MS = 80;
+
+/** Two buttons and two digits at the default text size. With less, the row of steppers wraps. */
+const MIN_STEPPER_WIDTH = 136;
 
 interface StepButtonProps {
   icon: 'minus' | 'plus';
@@ -62,6 +66,7 @@ export function NumberField({
   hasStepButtons,
 }: Props): ReactNode {
   const { haptics } = useServices();
+  const { fontScale } = useWindowLayout();
   const number = parseStepperText(value, max);
 
   function handleChangeText(text: string): void {
@@ -93,12 +98,12 @@ export function NumberField({
       selectTextOnFocus
       isInvalid={number === null}
       maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-      frameStyle={[styles.frame, hasStepButtons && styles.stepperFrame]}
-      style={styles.number}
+      frameStyle={[styles.frame, hasStepButtons && { minWidth: MIN_STEPPER_WIDTH * fontScale }]}
+      style={[styles.number, hasStepButtons && styles.steppedNumber]}
       leading={renderStepButton('minus', 'Decrease', -1)}
       trailing={
         <>
-          <View aria-hidden style={styles.unit}>
+          <View aria-hidden style={[styles.unit, hasStepButtons && styles.steppedUnit]}>
             <AppText
               variant="small"
               color="onSurfaceVariant"
@@ -117,8 +122,9 @@ export function NumberField({
 
 const styles = StyleSheet.create({
   frame: { flex: 1, minHeight: 56 },
-  // Narrower than this, the two buttons leave no room for two digits, so the row wraps.
-  stepperFrame: { minWidth: 160 },
+  // The number and its unit reach into the padding of the buttons beside them.
+  steppedNumber: { marginLeft: -SPACING.xs },
+  steppedUnit: { marginRight: -SPACING.md },
   number: {
     fontFamily: FONTS.extraBold,
     fontSize: 22,
@@ -126,5 +132,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     textAlign: 'right',
   },
-  unit: { flex: 1, paddingLeft: SPACING.xs, paddingTop: SPACING.xs },
+  unit: { flex: 1, paddingLeft: 2, paddingTop: SPACING.xs },
 });

@@ -1,17 +1,9 @@
 import type { Database } from '@/lib/services/database';
 
-export type StoredTable = 'joke' | 'setList' | 'venue' | 'show' | 'recording';
+/** Entries need no log: whatever adds, moves or removes one also updates its set list or show. */
+const STORED_TABLES = ['joke', 'setList', 'venue', 'show', 'recording'] as const;
 
-/** A write to `source` changes the row of `owner` whose id is in `idColumn`. */
-const WATCHED_TABLES: { source: string; owner: StoredTable; idColumn: string }[] = [
-  { source: 'joke', owner: 'joke', idColumn: 'id' },
-  { source: 'setList', owner: 'setList', idColumn: 'id' },
-  { source: 'setListEntry', owner: 'setList', idColumn: 'setListId' },
-  { source: 'venue', owner: 'venue', idColumn: 'id' },
-  { source: 'show', owner: 'show', idColumn: 'id' },
-  { source: 'showEntry', owner: 'show', idColumn: 'showId' },
-  { source: 'recording', owner: 'recording', idColumn: 'id' },
-];
+type StoredTable = (typeof STORED_TABLES)[number];
 
 const ROW_BY_EVENT = { INSERT: 'NEW', UPDATE: 'NEW', DELETE: 'OLD' };
 
@@ -20,11 +12,11 @@ const ROW_BY_EVENT = { INSERT: 'NEW', UPDATE: 'NEW', DELETE: 'OLD' };
  * has to report what it changed. The log and its triggers live in memory, per connection.
  */
 export function createChangeLog(database: Database): void {
-  const triggers = WATCHED_TABLES.flatMap(({ source, owner, idColumn }) =>
+  const triggers = STORED_TABLES.flatMap((table) =>
     Object.entries(ROW_BY_EVENT).map(
       ([event, row]) =>
-        `CREATE TEMP TRIGGER log_${event}_${source} AFTER ${event} ON main.${source}
-         BEGIN INSERT INTO changeLog VALUES ('${owner}', ${row}.${idColumn}); END;`,
+        `CREATE TEMP TRIGGER log_${event}_${table} AFTER ${event} ON main.${table}
+         BEGIN INSERT INTO changeLog VALUES ('${table}', ${row}.id); END;`,
     ),
   );
   database.execute(`CREATE TEMP TABLE changeLog (tableName TEXT, id TEXT); ${triggers.join('\n')}`);
