@@ -18,8 +18,8 @@ export default function RootLayout(): ReactNode {
     <AppProviders>
       <AppErrorBoundary>
         <RootStack />
-        <TimerRecovery />
       </AppErrorBoundary>
+      <TimerRecovery />
       <JokeDraftRecovery />
       <RecordingRecovery />
     </AppProviders>

@@ -3,10 +3,7 @@ import { useRef, useState } from 'react';
 import { useOverlays } from '@/contexts/OverlayContext';
 import type { DialogRequest } from '@/lib/overlays/overlayStore';
 
-/** Resolves once the current frame is drawn, so that progress shows before the thread is blocked. */
-function waitForNextFrame(): Promise<void> {
-  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
-}
+import { waitForNextFrame } from './waitForNextFrame';
 
 type DescribeFailure = (error: unknown, retry: () => void) => DialogRequest;
 

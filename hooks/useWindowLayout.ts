@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 import { SIZE } from '@/lib/design/scales';
-import { MAX_FONT_SCALE } from '@/lib/design/textStyles';
+import { MAX_CHROME_FONT_SCALE, MAX_FONT_SCALE } from '@/lib/design/textStyles';
 
 const TABLET_WIDTH = 700;
 
@@ -12,6 +12,8 @@ export interface WindowLayout {
   isShort: boolean;
   /** The factor by which text is enlarged, at least 1, for layouts with a fixed height. */
   fontScale: number;
+  /** Text is so large that a phone has room for about one phrase a line. */
+  hasLargeText: boolean;
 }
 
 export function useWindowLayout(): WindowLayout {
@@ -20,5 +22,6 @@ export function useWindowLayout(): WindowLayout {
     isWide: width >= TABLET_WIDTH || width > height,
     isShort: height < SIZE.compactHeight,
     fontScale: Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE),
+    hasLargeText: fontScale > MAX_CHROME_FONT_SCALE,
   };
 }

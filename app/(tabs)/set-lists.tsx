@@ -1,18 +1,21 @@
 import { useIsFocused } from 'expo-router';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { SetListCards } from '@/components/setLists/SetListCards';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useData } from '@/contexts/DataContext';
 import { useAddSetList } from '@/hooks/useAddSetList';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { formatCount } from '@/lib/format/text';
+
+/** While the editor covers this list, it catches up between edits instead of slowing each one. */
+const HIDDEN_UPDATE_DELAY_MS = 500;
 
 export default function SetListsRoute(): ReactNode {
   const setLists = useData((data) => data.setLists.rows);
   const addSetList = useAddSetList();
-  // While the editor covers this list, each edit is painted there first.
-  const deferredSetLists = useDeferredValue(setLists);
+  const settledSetLists = useDebouncedValue(setLists, HIDDEN_UPDATE_DELAY_MS);
   const isFocused = useIsFocused();
 
   return (
@@ -28,7 +31,7 @@ export default function SetListsRoute(): ReactNode {
           actions={[{ label: 'Build a set', icon: 'plus', onPress: addSetList }]}
         />
       ) : (
-        <SetListCards setLists={isFocused ? setLists : deferredSetLists} />
+        <SetListCards setLists={isFocused ? setLists : settledSetLists} />
       )}
     </TabScreen>
   );

@@ -25,6 +25,7 @@ interface Props {
   /** The jokes that are already in the set list. */
   entryJokes: readonly Joke[];
   rowHeight: number;
+  initialRowCount: number;
   /** An active search or filter keeps its controls regardless. */
   hasControls: boolean;
   dragHandlers: DragHandlers;
@@ -36,6 +37,7 @@ export const AvailablePane = memo(function AvailablePane({
   allJokes,
   entryJokes,
   rowHeight,
+  initialRowCount,
   hasControls,
   dragHandlers,
   onAdd,
@@ -102,6 +104,7 @@ export const AvailablePane = memo(function AvailablePane({
           data={jokes}
           renderItem={renderItem}
           {...getFixedRowProps(rowHeight, insets.bottom + SPACING.md)}
+          initialNumToRender={initialRowCount}
         />
       )}
       <JokePeek jokeId={peekedJokeId} onClose={() => setPeekedJokeId(null)} />

@@ -18,6 +18,7 @@ const getTitle = (joke: Joke): string => joke.title;
 interface Props {
   jokes: readonly Joke[];
   rowHeight: number;
+  initialRowCount: number;
   actions: EntryActions;
   drag: JokeDrag;
   bottomInset: number;
@@ -27,6 +28,7 @@ interface Props {
 export const EntriesPane = memo(function EntriesPane({
   jokes,
   rowHeight,
+  initialRowCount,
   actions,
   drag,
   bottomInset,
@@ -60,6 +62,7 @@ export const EntriesPane = memo(function EntriesPane({
         isNumbered
         rows={jokes}
         rowHeight={rowHeight}
+        initialNumToRender={initialRowCount}
         renderRow={renderRow}
         getLabel={getTitle}
         onMove={moveEntry}

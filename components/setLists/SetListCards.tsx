@@ -20,13 +20,13 @@ export const SetListCards = memo(function SetListCards({
 }: {
   setLists: readonly SetList[];
 }): ReactNode {
-  const { fontScale } = useWindowLayout();
+  const windowLayout = useWindowLayout();
   const moveSetList = useReorder('setList', setLists);
   const listRef = useScrollReset(setLists);
   return (
     <ReorderableList
       rows={setLists}
-      rowHeight={getSetListRowHeight(fontScale)}
+      rowHeight={getSetListRowHeight(windowLayout)}
       renderRow={renderRow}
       getLabel={getName}
       onMove={moveSetList}

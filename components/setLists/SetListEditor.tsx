@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { DurationSheet } from '@/components/ui/DurationSheet';
 import { Screen } from '@/components/ui/Screen';
 import { useData } from '@/contexts/DataContext';
 import { useJokeDrag } from '@/hooks/useJokeDrag';
+import { useNextFrameValue } from '@/hooks/useNextFrameValue';
 import { useSetListEntries } from '@/hooks/useSetListEntries';
 import { useSetListJokes } from '@/hooks/useSetListJokes';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
@@ -30,6 +31,10 @@ const MIN_TALL_WINDOW_HEIGHT = 760;
 /** A set list with fewer jokes opens with Available as the larger pane. */
 const SHORT_SET_JOKE_COUNT = 4;
 
+/** About what each pane shows on a phone. Further rows are rendered after the first frame. */
+const LARGER_PANE_ROW_COUNT = 6;
+const SMALLER_PANE_ROW_COUNT = 3;
+
 /** Returns the styles of the column that holds the set list, and of the Available pane. */
 function getPaneStyles(
   isWide: boolean,
@@ -49,9 +54,9 @@ export function SetListEditor({ setList }: { setList: SetList }): ReactNode {
   const write = useWrite();
   const allJokes = useData((data) => data.jokes.rows);
   const jokes = useSetListJokes(setList);
-  // The total changes at once. The rows of an added joke follow in an interruptible render.
-  const deferredJokes = useDeferredValue(jokes);
-  const listedJokes = jokes.length > deferredJokes.length ? deferredJokes : jokes;
+  // The total changes at once. The rows of an added joke follow in the next frame.
+  const previousJokes = useNextFrameValue(jokes);
+  const listedJokes = jokes.length > previousJokes.length ? previousJokes : jokes;
   const actions = useSetListEntries(setList.id);
   const rowHeight = getCompactRowHeight(fontScale);
   const drag = useJokeDrag({ rowHeight, rowCount: jokes.length, onDrop: actions.upsert });
@@ -97,6 +102,9 @@ export function SetListEditor({ setList }: { setList: SetList }): ReactNode {
           <EntriesPane
             jokes={listedJokes}
             rowHeight={rowHeight}
+            initialRowCount={
+              isWide || !isAvailableLarger ? LARGER_PANE_ROW_COUNT : SMALLER_PANE_ROW_COUNT
+            }
             actions={actions}
             drag={drag}
             bottomInset={isWide ? insets.bottom : 0}
@@ -106,6 +114,9 @@ export function SetListEditor({ setList }: { setList: SetList }): ReactNode {
           allJokes={allJokes}
           entryJokes={listedJokes}
           rowHeight={rowHeight}
+          initialRowCount={
+            isWide || isAvailableLarger ? LARGER_PANE_ROW_COUNT : SMALLER_PANE_ROW_COUNT
+          }
           hasControls={isWide || isTallWindow || isAvailableLarger}
           dragHandlers={drag.handlers}
           onAdd={actions.upsert}

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import type { ReorderProps } from '@/components/ui/ReorderableList';
 import { RowCard } from '@/components/ui/RowCard';
 import { useSetListJokes } from '@/hooks/useSetListJokes';
+import { useWindowLayout, type WindowLayout } from '@/hooks/useWindowLayout';
 import { SPACING } from '@/lib/design/scales';
 import { formatDuration } from '@/lib/format/duration';
 import { formatCount, joinDetails } from '@/lib/format/text';
@@ -19,9 +20,9 @@ import type { SetList } from '@/lib/setLists/schema';
 
 import { SetBar } from './SetBar';
 
-/** Returns the row height, including the gap. */
-export function getSetListRowHeight(fontScale: number): number {
-  return 58 + Math.ceil(44 * fontScale);
+/** Returns the row height, including the gap. Large text gets four lines instead of two. */
+export function getSetListRowHeight({ fontScale, hasLargeText }: WindowLayout): number {
+  return 58 + Math.ceil((hasLargeText ? 88 : 44) * fontScale);
 }
 
 export function SetListRow({
@@ -29,6 +30,8 @@ export function SetListRow({
   ...reorderProps
 }: ReorderProps & { setList: SetList }): ReactNode {
   const { id, name, targetSec } = setList;
+  const { hasLargeText } = useWindowLayout();
+  const lineStyle = !hasLargeText && styles.line;
   const jokes = useSetListJokes(setList);
   const estimate = getEstimate(jokes);
   const excess = isOverTarget(estimate, targetSec) && formatTargetDifference(estimate, targetSec);
@@ -45,21 +48,21 @@ export function SetListRow({
       {...reorderProps}
     >
       <View style={styles.content}>
-        <View style={styles.line}>
-          <AppText variant="title" numberOfLines={1} style={styles.fill}>
+        <View style={lineStyle}>
+          <AppText variant="title" numberOfLines={1} style={styles.shrinking}>
             {name}
           </AppText>
-          <AppText
-            variant="bodyBold"
-            color={excess ? 'error' : 'onSurface'}
-            numberOfLines={1}
-            style={styles.total}
-          >
+          <AppText variant="bodyBold" color={excess ? 'error' : 'onSurface'} numberOfLines={1}>
             {formatEstimate(estimate)}
           </AppText>
         </View>
-        <View style={[styles.line, styles.details]}>
-          <AppText variant="small" color="onSurfaceVariant" numberOfLines={1} style={styles.fill}>
+        <View style={[lineStyle, styles.details]}>
+          <AppText
+            variant="small"
+            color="onSurfaceVariant"
+            numberOfLines={1}
+            style={styles.shrinking}
+          >
             {details}
           </AppText>
           {excess && (
@@ -76,8 +79,12 @@ export function SetListRow({
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  line: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
+  line: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    justifyContent: 'space-between',
+  },
   details: { marginBottom: SPACING.md },
-  fill: { flex: 1 },
-  total: { maxWidth: '65%' },
+  shrinking: { flexShrink: 1 },
 });

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { useTimer } from '@/contexts/TimerContext';
 
-/** Opens the timer screen if a timer is already under way when the navigator mounts. */
+/** Opens the screen of the timer that an earlier launch left running. */
 export function TimerRecovery(): null {
   const timer = useTimer();
   useEffect(() => {

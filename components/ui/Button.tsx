@@ -65,14 +65,19 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: RADIUS.card, justifyContent: 'center', minHeight: SIZE.button },
+  button: {
+    borderRadius: RADIUS.card,
+    justifyContent: 'center',
+    minHeight: SIZE.button,
+    paddingHorizontal: SPACING.xs,
+  },
   disabled: { opacity: 0.45 },
   content: {
     alignItems: 'center',
     flexDirection: 'row',
     gap: SPACING.sm,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
   label: { flexShrink: 1 },

@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
   shortContent: { flexDirection: 'row', gap: SPACING.xxl, paddingVertical: SPACING.sm },
   text: { flexShrink: 1, gap: SPACING.sm, maxWidth: 340, width: '100%' },
   actions: { alignSelf: 'center', gap: SPACING.sm, marginTop: SPACING.sm },
-  button: { minWidth: 148, paddingHorizontal: SPACING.sm },
+  button: { minWidth: 148, paddingHorizontal: SPACING.lg },
 });

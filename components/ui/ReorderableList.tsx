@@ -31,6 +31,7 @@ interface Props<Row> {
   onMove: (fromIndex: number, toIndex: number) => void;
   bottomPadding: number;
   isNumbered?: boolean;
+  initialNumToRender?: number;
   listRef?: Ref<FlatList<Row>>;
   onScrollOffsetChange?: (offset: number) => void;
   testID?: string;

@@ -11,6 +11,7 @@ const VIEWPORTS = {
 
 export default defineConfig(baseConfig, {
   fullyParallel: true,
+  workers: '100%',
   reporter: 'dot',
   projects: Object.entries(VIEWPORTS).map(([name, viewport]) => ({ name, use: { viewport } })),
 });

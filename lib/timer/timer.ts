@@ -137,11 +137,15 @@ export function createTimer(
     state,
     connect() {
       publish();
-      const unsubscribe = lifecycle.subscribe((isActive) => {
+      const unsubscribeFromStore = store.subscribe(({ shows }) => {
+        if (showId !== null && !shows.byId.has(showId)) restart(null);
+      });
+      const unsubscribeFromLifecycle = lifecycle.subscribe((isActive) => {
         if (showId !== null) dispatch(isActive ? 'foreground' : 'background');
       });
       return () => {
-        unsubscribe();
+        unsubscribeFromStore();
+        unsubscribeFromLifecycle();
         clearTimeout(tickTimeout);
       };
     },

@@ -1,3 +1,4 @@
+import { deleteShow } from '@/lib/shows/repository';
 import { addShow, openTestStore } from '@/test/support/factories';
 
 import { createTimer } from '../timer';
@@ -19,7 +20,7 @@ function startTimer() {
     jest.advanceTimersByTime(delayMs);
     return createTimer(services, store).state.getState();
   }
-  return { services, timer, relaunchAfter };
+  return { services, store, timer, relaunchAfter };
 }
 
 test('timeouts that fire 30 ms late cause no drift over an hour', () => {
@@ -74,6 +75,12 @@ test('"Keep going" returns a paused timer to its pause', () => {
   timer.stop();
   timer.keepGoing();
   expect(timer.state.getState().status).toBe('paused');
+});
+
+test('deleting the show resets its timer', () => {
+  const { store, timer } = startTimer();
+  store.write((transaction) => deleteShow(transaction, timer.state.getState().showId));
+  expect(timer.state.getState().status).toBe('idle');
 });
 
 describe('after a kill', () => {
