@@ -39,6 +39,9 @@ export async function longPressRow(title: string) {
   await advanceTime();
 }
 
+/** The row of an added joke is rendered one frame after the total. */
+export const waitForAddedRow = () => advanceTime(16);
+
 /** Pans from an Available handle to `paneY`, measured from the top of a 300-point set list pane. */
 export async function dragToSetList(jokeId: string, paneY: number, lastEvent = {}) {
   const paneTop = 200;
@@ -52,5 +55,5 @@ export async function dragToSetList(jokeId: string, paneY: number, lastEvent = {
       { ...target, ...lastEvent },
     ]),
   );
-  await advanceTime();
+  await waitForAddedRow();
 }

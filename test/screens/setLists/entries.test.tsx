@@ -2,7 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 
 import { advanceTime, launchApp, press, typeText } from '@/test/support/launchApp';
-import { dragToSetList, dropRow, getRowTitles, longPressRow, swipeRow } from '@/test/support/rows';
+import {
+  dragToSetList,
+  dropRow,
+  getRowTitles,
+  longPressRow,
+  swipeRow,
+  waitForAddedRow,
+} from '@/test/support/rows';
 
 import { createDeviceWithJokes, openEditor } from './openEditor';
 
@@ -22,6 +29,7 @@ test('acceptance check 2: three dragged jokes total "at least 4:15", and the unt
 test('acceptance check 3: a joke leaves Available, and returns when its entry is removed', async () => {
   await openEditor();
   await press('Add Checkout to end');
+  await waitForAddedRow();
   expect(getAvailable()).toEqual(['Airport', 'Landlord']);
   await swipeRow('Checkout');
   expect(getAvailable()).toEqual(['Airport', 'Checkout', 'Landlord']);
@@ -51,7 +59,17 @@ test('a long press offers "Add to end"', async () => {
   await openEditor(['Checkout']);
   await longPressRow('Airport');
   await press('Add to end');
+  await waitForAddedRow();
   expect(getEntries()).toEqual(['Checkout', 'Airport']);
+});
+
+test('a joke that is added twice appears once', async () => {
+  await openEditor();
+  const addButton = screen.getByRole('button', { name: 'Add Airport to end' });
+  fireEvent.press(addButton);
+  fireEvent.press(addButton);
+  await waitForAddedRow();
+  expect(getEntries()).toEqual(['Airport']);
 });
 
 test('entries reorder', async () => {
