@@ -47,11 +47,12 @@ export function ReorderableList<Row extends { id: string }>({
   bottomPadding,
   isNumbered,
   listRef,
+  onScrollOffsetChange,
   ...listProps
 }: Props<Row>): ReactNode {
   const { haptics } = useServices();
   const [menuRow, setMenuRow] = useState<Row | null>(null);
-  const dragWindow = useDragWindow(rowHeight);
+  const dragWindow = useDragWindow();
 
   const moveRow = useStableCallback((row: Row, offset: number) => {
     const fromIndex = rows.findIndex(({ id }) => id === row.id);
@@ -98,14 +99,15 @@ export function ReorderableList<Row extends { id: string }>({
         dragHitSlop={HANDLE_COLUMN}
         animationConfig={DROP_SPRING}
         onContainerLayout={({ layout }) => dragWindow.setViewportHeight(layout.height)}
-        onDragBegin={(index) => {
+        onScrollOffsetChange={(offset) => {
+          dragWindow.setScrollOffset(offset);
+          onScrollOffsetChange?.(offset);
+        }}
+        onDragBegin={() => {
           haptics.play('impact');
-          dragWindow.begin(index);
+          dragWindow.begin();
         }}
-        onPlaceholderIndexChange={(index) => {
-          haptics.play('selection');
-          dragWindow.extendTo(index);
-        }}
+        onPlaceholderIndexChange={() => haptics.play('selection')}
         onDragEnd={({ from, to }) => {
           dragWindow.end();
           if (from !== to) onMove(from, to);

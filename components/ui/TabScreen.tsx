@@ -38,7 +38,9 @@ export function TabScreen({ title, summary, addButton, children }: Props): React
           {summary}
         </AppText>
       </View>
-      {children}
+      <View style={[styles.content, isShort && addButton && styles.besideAddButton]}>
+        {children}
+      </View>
       {addButton && (
         <Pressable
           role="button"
@@ -62,6 +64,9 @@ const useStyles = createStylesHook((colors) => ({
     paddingBottom: SPACING.sm,
     paddingTop: SPACING.sm,
   },
+  content: { flex: 1 },
+  // In landscape only three rows fit, and the button would cover the handle of one.
+  besideAddButton: { marginRight: SIZE.addButton + SPACING.gutter },
   addButton: {
     alignItems: 'center',
     backgroundColor: colors.primary,
