@@ -32,6 +32,7 @@ export function SetListRow({
   const { id, name, targetSec } = setList;
   const { hasLargeText } = useWindowLayout();
   const lineStyle = !hasLargeText && styles.line;
+  const leadingStyle = !hasLargeText && styles.leading;
   const jokes = useSetListJokes(setList);
   const estimate = getEstimate(jokes);
   const excess = isOverTarget(estimate, targetSec) && formatTargetDifference(estimate, targetSec);
@@ -49,7 +50,7 @@ export function SetListRow({
     >
       <View style={styles.content}>
         <View style={lineStyle}>
-          <AppText variant="title" numberOfLines={1} style={styles.shrinking}>
+          <AppText variant="title" numberOfLines={1} style={leadingStyle}>
             {name}
           </AppText>
           <AppText variant="bodyBold" color={excess ? 'error' : 'onSurface'} numberOfLines={1}>
@@ -57,12 +58,7 @@ export function SetListRow({
           </AppText>
         </View>
         <View style={[lineStyle, styles.details]}>
-          <AppText
-            variant="small"
-            color="onSurfaceVariant"
-            numberOfLines={1}
-            style={styles.shrinking}
-          >
+          <AppText variant="small" color="onSurfaceVariant" numberOfLines={1} style={leadingStyle}>
             {details}
           </AppText>
           {excess && (
@@ -83,8 +79,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexDirection: 'row',
     gap: SPACING.sm,
-    justifyContent: 'space-between',
   },
   details: { marginBottom: SPACING.md },
-  shrinking: { flexShrink: 1 },
+  leading: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import { SPACING } from '@/lib/design/scales';
+import { SIZE, SPACING } from '@/lib/design/scales';
 
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -56,9 +56,12 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: SPACING.xl,
     justifyContent: 'center',
-    padding: SPACING.gutter,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.sm,
+    // Lifts the content clear of a tab's add button.
+    paddingBottom: SIZE.addButton + SPACING.xl,
   },
-  shortContent: { flexDirection: 'row', gap: SPACING.xxl, paddingVertical: SPACING.sm },
+  shortContent: { flexDirection: 'row', gap: SPACING.xxl, paddingBottom: SPACING.sm },
   text: { flexShrink: 1, gap: SPACING.sm, maxWidth: 340, width: '100%' },
   actions: { alignSelf: 'center', gap: SPACING.sm, marginTop: SPACING.sm },
   button: { minWidth: 148, paddingHorizontal: SPACING.lg },
