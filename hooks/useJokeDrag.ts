@@ -74,11 +74,12 @@ export function useJokeDrag({ rowHeight, rowCount, onDrop }: Options): JokeDrag 
 
   function autoScroll(): void {
     const preview = previewStore.getState();
-    const offset = preview && getAutoScrollOffset(getPane(), preview.pointer);
-    if (offset === null || offset === scrollOffset.current) return;
+    if (!preview) return;
+    const offset = getAutoScrollOffset(getPane(), preview.pointer);
+    if (offset === scrollOffset.current) return;
     scrollOffset.current = offset;
     listRef.current?.scrollToOffset({ offset, animated: false });
-    if (preview) updatePreview(preview.joke, preview.pointer);
+    updatePreview(preview.joke, preview.pointer);
   }
 
   const move = useStableCallback((joke: Joke, pointer: Point) => {

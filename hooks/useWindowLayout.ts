@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
+import { clamp } from '@/lib/clamp';
 import { SIZE } from '@/lib/design/scales';
 import { MAX_CHROME_FONT_SCALE, MAX_FONT_SCALE } from '@/lib/design/textStyles';
 
@@ -21,7 +22,7 @@ export function useWindowLayout(): WindowLayout {
   return {
     isWide: width >= TABLET_WIDTH || width > height,
     isShort: height < SIZE.compactHeight,
-    fontScale: Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE),
+    fontScale: clamp(fontScale, 1, MAX_FONT_SCALE),
     hasLargeText: fontScale > MAX_CHROME_FONT_SCALE,
   };
 }

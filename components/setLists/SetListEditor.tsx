@@ -13,7 +13,6 @@ import { useNextFrameValue } from '@/hooks/useNextFrameValue';
 import { useSetListEntries } from '@/hooks/useSetListEntries';
 import { useSetListJokes } from '@/hooks/useSetListJokes';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import { useWrite } from '@/hooks/useWrite';
 import { SPACING } from '@/lib/design/scales';
 import { formatNumber } from '@/lib/format/text';
 import { setTarget } from '@/lib/setLists/repository';
@@ -51,7 +50,6 @@ export function SetListEditor({ setList }: { setList: SetList }): ReactNode {
   const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const insets = useSafeAreaInsets();
-  const write = useWrite();
   const allJokes = useData((data) => data.jokes.rows);
   const jokes = useSetListJokes(setList);
   // The total changes at once. The rows of an added joke follow in the next frame.
@@ -131,12 +129,7 @@ export function SetListEditor({ setList }: { setList: SetList }): ReactNode {
           label="Target"
           initialSec={setList.targetSec}
           onClose={() => setIsEditingTarget(false)}
-          onSave={(targetSec) =>
-            write(
-              (transaction) => setTarget(transaction, setList.id, targetSec),
-              () => setIsEditingTarget(false),
-            )
-          }
+          writeDuration={(transaction, targetSec) => setTarget(transaction, setList.id, targetSec)}
         />
       )}
     </Screen>

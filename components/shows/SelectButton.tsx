@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { getFieldFrameStyle } from '@/components/ui/fieldFrame';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { createStylesHook } from '@/hooks/createStylesHook';
-import { RADIUS, SIZE, SPACING } from '@/lib/design/scales';
+import { SPACING } from '@/lib/design/scales';
 
 interface Props {
   /** The accessible name is "<label>, <value>". */
@@ -35,15 +36,9 @@ export function SelectButton({ label, value, icon, onPress, style }: Props): Rea
 
 const useStyles = createStylesHook((colors) => ({
   frame: {
-    alignItems: 'center',
-    backgroundColor: colors.surface,
-    borderColor: colors.outlineVariant,
-    borderRadius: RADIUS.field,
-    borderWidth: 1,
-    flexDirection: 'row',
+    ...getFieldFrameStyle(colors),
     gap: SPACING.sm,
     justifyContent: 'space-between',
-    minHeight: SIZE.touchTarget,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.md,
     paddingVertical: SPACING.sm,

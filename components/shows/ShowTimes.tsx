@@ -5,7 +5,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { DurationSheet } from '@/components/ui/DurationSheet';
 import { Icon } from '@/components/ui/Icon';
-import { useWrite } from '@/hooks/useWrite';
 import { SPACING } from '@/lib/design/scales';
 import { formatDuration } from '@/lib/format/duration';
 import { formatTargetDifference, getEstimate, isOverTarget } from '@/lib/setLists/estimate';
@@ -51,7 +50,6 @@ function TimeCell({ label, totalSec, limitSec = null, onEdit }: TimeCellProps): 
 
 /** The slot, planned and actual time of a show. The slot and the actual time open an editor. */
 export function ShowTimes({ show, entries }: { show: Show; entries: ShowEntry[] }): ReactNode {
-  const write = useWrite();
   const [openSheet, setOpenSheet] = useState<'slot' | 'actual' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const estimate = getEstimate(entries);
@@ -82,9 +80,7 @@ export function ShowTimes({ show, entries }: { show: Show; entries: ShowEntry[] 
           label="Slot"
           hasPresets
           initialSec={show.slotSec}
-          onSave={(slotSec) =>
-            write((transaction) => setShowSlot(transaction, show.id, slotSec), closeSheet)
-          }
+          writeDuration={(transaction, slotSec) => setShowSlot(transaction, show.id, slotSec)}
           onClose={closeSheet}
         />
       )}
@@ -93,9 +89,7 @@ export function ShowTimes({ show, entries }: { show: Show; entries: ShowEntry[] 
           title="Time on stage"
           label="Actual"
           initialSec={show.actualSec}
-          onSave={(actualSec) =>
-            write((transaction) => setShowActual(transaction, show.id, actualSec), closeSheet)
-          }
+          writeDuration={(transaction, actualSec) => setShowActual(transaction, show.id, actualSec)}
           onClose={closeSheet}
         />
       )}

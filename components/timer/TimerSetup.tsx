@@ -7,14 +7,13 @@ import { DurationSheet } from '@/components/ui/DurationSheet';
 import { ListItem } from '@/components/ui/ListItem';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { usePreference } from '@/contexts/PreferencesContext';
-import { useSavePreference, useWrite } from '@/hooks/useWrite';
+import { useSavePreference } from '@/hooks/useWrite';
 import { formatDuration } from '@/lib/format/duration';
 import { setShowSlot } from '@/lib/shows/repository';
 import type { Show } from '@/lib/shows/schema';
 
 /** The options that are offered before Start. */
 export function TimerSetup({ show }: { show: Show }): ReactNode {
-  const write = useWrite();
   const savePreference = useSavePreference();
   const recordsAudio = usePreference('timerRecordsAudio');
   const vibrates = usePreference('timerVibrates');
@@ -59,12 +58,7 @@ export function TimerSetup({ show }: { show: Show }): ReactNode {
           label="Slot"
           initialSec={show.slotSec}
           onClose={() => setIsEditingSlot(false)}
-          onSave={(slotSec) =>
-            write(
-              (transaction) => setShowSlot(transaction, show.id, slotSec),
-              () => setIsEditingSlot(false),
-            )
-          }
+          writeDuration={(transaction, slotSec) => setShowSlot(transaction, show.id, slotSec)}
         />
       )}
     </Card>

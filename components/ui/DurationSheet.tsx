@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
+import { useWrite } from '@/hooks/useWrite';
+import type { Transaction } from '@/lib/database/transaction';
 import { parseDurationInput, toDurationInput } from '@/lib/validation/duration';
 
 import { DurationField } from './DurationField';
@@ -12,8 +14,8 @@ interface Props {
   label: string;
   initialSec: number | null;
   hasPresets?: boolean;
-  /** Receives null for 0, which means none. The caller closes the sheet once the value is stored. */
-  onSave: (totalSec: number | null) => void;
+  /** Receives null for 0, which means none. The sheet closes once the transaction has committed. */
+  writeDuration: (transaction: Transaction, totalSec: number | null) => void;
   onClose: () => void;
 }
 
@@ -30,18 +32,28 @@ function DurationPanel({
   label,
   initialSec,
   hasPresets,
-  onSave,
+  writeDuration,
   onClose,
 }: Props): ReactNode {
+  const write = useWrite();
   const [input, setInput] = useState(() => toDurationInput(initialSec));
   const totalSec = parseDurationInput(input);
+
+  function saveDuration(durationSec: number | null): void {
+    write((transaction) => writeDuration(transaction, durationSec), onClose);
+  }
+
   return (
     <SheetPanel
       title={title}
       onClose={onClose}
       actions={[
-        { label: 'Clear', variant: 'tonal', onPress: () => onSave(null) },
-        { label: 'Done', isDisabled: totalSec === null, onPress: () => onSave(totalSec || null) },
+        { label: 'Clear', variant: 'tonal', onPress: () => saveDuration(null) },
+        {
+          label: 'Done',
+          isDisabled: totalSec === null,
+          onPress: () => saveDuration(totalSec || null),
+        },
       ]}
     >
       <DurationField label={label} value={input} onChange={setInput} hasPresets={hasPresets} />

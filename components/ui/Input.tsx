@@ -3,8 +3,10 @@ import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } 
 
 import { useColors } from '@/contexts/ThemeContext';
 import { createStylesHook } from '@/hooks/createStylesHook';
-import { RADIUS, SIZE, SPACING } from '@/lib/design/scales';
+import { SPACING } from '@/lib/design/scales';
 import { FONTS, MAX_FONT_SCALE, TEXT_STYLES } from '@/lib/design/textStyles';
+
+import { getFieldFrameStyle } from './fieldFrame';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -58,15 +60,7 @@ export function Input({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  frame: {
-    alignItems: 'center',
-    backgroundColor: colors.surface,
-    borderColor: colors.outlineVariant,
-    borderRadius: RADIUS.field,
-    borderWidth: 1,
-    flexDirection: 'row',
-    minHeight: SIZE.touchTarget,
-  },
+  frame: getFieldFrameStyle(colors),
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.error },
   // A single-line input has no lineHeight, which would push its text off center on iOS.

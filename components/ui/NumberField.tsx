@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/contexts/ServicesContext';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { clamp } from '@/lib/clamp';
 import { SPACING } from '@/lib/design/scales';
 import { FONTS, MAX_CHROME_FONT_SCALE } from '@/lib/design/textStyles';
 import { parseStepperText } from '@/lib/validation/duration';
@@ -76,7 +77,7 @@ export function NumberField({
 
   function renderStepButton(icon: 'minus' | 'plus', verb: string, delta: number): ReactNode {
     const stepValue = (): void => {
-      const next = Math.min(Math.max((number ?? 0) + delta, 0), max);
+      const next = clamp((number ?? 0) + delta, 0, max);
       if (next === number) return;
       haptics.play('selection');
       onChange(String(next));

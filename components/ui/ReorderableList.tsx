@@ -6,6 +6,7 @@ import type { FlatList } from 'react-native-gesture-handler';
 import { useServices } from '@/contexts/ServicesContext';
 import { useDragWindow } from '@/hooks/useDragWindow';
 import { useStableCallback } from '@/hooks/useStableCallback';
+import { clamp } from '@/lib/clamp';
 import { SIZE, SPACING } from '@/lib/design/scales';
 
 import { getFixedRowProps, WINDOW_SIZE } from './fixedRows';
@@ -56,7 +57,7 @@ export function ReorderableList<Row extends { id: string }>({
 
   const moveRow = useStableCallback((row: Row, offset: number) => {
     const fromIndex = rows.findIndex(({ id }) => id === row.id);
-    const toIndex = Math.min(Math.max(fromIndex + offset, 0), rows.length - 1);
+    const toIndex = clamp(fromIndex + offset, 0, rows.length - 1);
     if (fromIndex >= 0 && toIndex !== fromIndex) onMove(fromIndex, toIndex);
   });
 

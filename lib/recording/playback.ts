@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { clamp } from '@/lib/clamp';
 import type { Services } from '@/lib/services';
 import type { Player, PlayerEvent } from '@/lib/services/audio';
 import type { ReadonlyStore } from '@/lib/store/readonlyStore';
@@ -134,7 +135,7 @@ export function createPlayback({
 
   function seekTo(recording: Recording, positionSec: number): void {
     updateTrack(recording, {
-      positionSec: Math.min(Math.max(positionSec, 0), recording.durationSec),
+      positionSec: clamp(positionSec, 0, recording.durationSec),
     });
     if (active?.recording.id === recording.id) void synchronizePlayer(active);
   }

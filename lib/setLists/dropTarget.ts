@@ -1,3 +1,5 @@
+import { clamp } from '@/lib/clamp';
+
 export interface Point {
   x: number;
   y: number;
@@ -21,10 +23,6 @@ const MAX_AUTO_SCROLL_STEP = 10;
 
 function containsPoint({ x, y, width, height }: Rectangle, point: Point): boolean {
   return point.x >= x && point.x <= x + width && point.y >= y && point.y <= y + height;
-}
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
 }
 
 /** Returns the position of the gap between rows nearest to `pointer`, or null outside the pane. */
